@@ -1,0 +1,18 @@
+const preset = require('@react-native/jest-preset');
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: [
+    '<rootDir>/src',
+    '<rootDir>/domain',
+    '<rootDir>/dev',
+    '<rootDir>/scripts',
+  ],
+  testRegex: '(?<!real-data)\\.test\\.tsx?$',
+  modulePathIgnorePatterns: ['<rootDir>/domain/dist'],
+  transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    'node_modules/(?!(@react-native[^/]*|react-native[^/]*|@react-navigation|lucide-react-native|standard-navigation)/)',
+  ],
+  testTimeout: 60_000,
+};
