@@ -1,3 +1,4 @@
+import type { Place } from '@naqous/domain';
 import { createContext, useContext, type ComponentType } from 'react';
 import type { ApiClient } from '../api/client';
 import type {
@@ -33,6 +34,8 @@ export interface Services {
   locale: DeviceLocale;
   location: LocationService;
   notifications: NotificationService;
+  /** The bundled gazetteer. */
+  places: readonly Place[];
   routing: RoutingService;
   share: ShareService;
   storage: KeyValueStorage;

@@ -8,8 +8,10 @@ export const LIGHT_PALETTE = {
   accent: '#1D4F86',
   onAccent: '#FFFFFF',
   accentBackground: '#E4ECF6',
+  ridge: '#B4C9E2',
   divider: '#EAE4D9',
-  /** The outline of a text field, checkbox or switch: at least 3:1 against the page. */
+  fieldBorder: '#D6CFC2',
+  /** The outline of a checkbox or switch: at least 3:1 against a card. */
   outline: '#918B81',
   warning: '#7A4E00',
   warningBackground: '#FBEFD5',
@@ -31,7 +33,9 @@ export const DARK_PALETTE: Palette = {
   accent: '#8DB8EC',
   onAccent: '#0E1B2B',
   accentBackground: '#1A2A3D',
+  ridge: '#2F4A6B',
   divider: '#2C2926',
+  fieldBorder: '#45413C',
   outline: '#6F6A63',
   warning: '#EBC277',
   warningBackground: '#33280F',

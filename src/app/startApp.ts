@@ -1,0 +1,17 @@
+import { startConnectivity } from '../connectivity/startConnectivity';
+import type { Unsubscribe } from '../platform/device';
+import type { Services } from '../platform/services';
+import { startSettings } from '../settings/startSettings';
+import { startClock } from '../time/startClock';
+
+/** In dependency order: a subject may read the stores of those before it. */
+const START_FUNCTIONS: ((services: Services) => Unsubscribe)[] = [
+  startSettings,
+  startClock,
+  startConnectivity,
+];
+
+export function startApp(services: Services): Unsubscribe {
+  const stopFunctions = START_FUNCTIONS.map(start => start(services));
+  return () => stopFunctions.forEach(stop => stop());
+}

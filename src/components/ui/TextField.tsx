@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { Field, type FieldProps } from './Field';
+import { Input, type InputProps } from './Input';
+
+export type TextFieldProps = FieldProps & Omit<InputProps, 'isInvalid'>;
+
+export function TextField({
+  label,
+  hint,
+  error,
+  isOptional,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  return (
+    <Field
+      label={label}
+      hint={hint}
+      error={error}
+      isOptional={isOptional}
+      style={style}
+    >
+      <Input aria-label={label} isInvalid={Boolean(error)} {...inputProps} />
+    </Field>
+  );
+}

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import { Screen } from '../../components/ui';
+
+export function FavouritesScreen(): ReactNode {
+  return <Screen title="Favourites">{null}</Screen>;
+}
