@@ -1,1 +1,3 @@
-export {};
+export * from './dates.ts';
+export * from './easter.ts';
+export * from './feasts.ts';
