@@ -41,7 +41,7 @@ const CONSONANT_BY_SPELLING = new Map(
 const ALTERNATIVE_READINGS: [pattern: RegExp, replacement: string][] = [
   [/2/g, ''], // Chat spelling of both ق and ء.
   [/(..[ae])t$/, '$1'], // ة before another word: Haret, Mazraat.
-  [/([aiu][dlmnrst])e$/, '$1'], // French silent e: Jezzine.
+  [/([aiu](?:[dlmnrst]|ch))e$/, '$1'], // French silent e: Jezzine.
   [/dh/g, 'z'],
   [/([dst])h(?=.)/g, '$1ح'], // Two consonants, not a digraph: Mat-haf.
   [/[ذظ]/g, 'د'],
@@ -146,7 +146,7 @@ function getRequiredVowels(vowelGroup: string): number {
   let vowels = 0;
   for (const letter of vowelGroup) {
     vowels |= LONG_ARABIC_VOWELS[letter] ?? 0;
-    if (isLatinDiphthong && 'iyw'.includes(letter)) {
+    if (isLatinDiphthong && 'iyouw'.includes(letter)) {
       vowels |= POSSIBLE_VOWELS[letter];
     }
   }

@@ -1,0 +1,37 @@
+import type { TownsByDistrict } from './townRow.ts';
+
+export const BEIRUT_TOWNS: TownsByDistrict = {
+  Beirut: [
+    ['city', 'Beirut', 'بيروت', 33.8882, 35.5009],
+    ['quarter', 'Achrafieh', 'الأشرفية', 33.8852, 35.5191],
+    ['quarter', 'Ain El Mreisseh', 'عين المريسة', 33.9, 35.4851],
+    ['quarter', 'Bachoura', 'الباشورة', 33.8906, 35.5029],
+    ['quarter', 'Badaro', 'بدارو', 33.8753, 35.5167],
+    [
+      'quarter',
+      'Downtown Beirut',
+      'وسط بيروت',
+      33.9052,
+      35.5063,
+      'Beirut Central District',
+      'Centre-ville',
+      'Solidere',
+    ],
+    ['quarter', 'Geitawi', 'الجعيتاوي', 33.8949, 35.5269],
+    ['quarter', 'Gemmayzeh', 'الجميزة', 33.8951, 35.5095],
+    ['quarter', 'Hamra', 'الحمرا', 33.8963, 35.482],
+    ['quarter', 'Karm El Zeitoun', 'كرم الزيتون', 33.8877, 35.5294],
+    ['quarter', 'Mar Mikhael', 'مار مخايل', 33.8965, 35.5199],
+    ['quarter', 'Mazraa', 'المزرعة', 33.8787, 35.5029],
+    ['quarter', 'Medawar', 'المدور', 33.8982, 35.5273],
+    ['quarter', 'Minet El Hosn', 'ميناء الحصن', 33.8996, 35.4955],
+    ['quarter', 'Moussaitbeh', 'المصيطبة', 33.8841, 35.4931],
+    ['quarter', 'Ras Beirut', 'رأس بيروت', 33.8946, 35.4782],
+    ['quarter', 'Ras El Nabaa', 'رأس النبع', 33.8815, 35.5069],
+    ['quarter', 'Rmeil', 'الرميل', 33.8947, 35.5173],
+    ['quarter', 'Saifi', 'الصيفي', 33.8915, 35.5078],
+    ['quarter', 'Sioufi', 'السيوفي', 33.8838, 35.5268],
+    ['quarter', 'Sodeco', 'السوديكو', 33.8862, 35.509],
+    ['quarter', 'Zokak El Blat', 'زقاق البلاط', 33.8918, 35.4979],
+  ],
+};

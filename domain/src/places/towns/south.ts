@@ -1,0 +1,61 @@
+import type { TownsByDistrict } from './townRow.ts';
+
+export const SOUTH_TOWNS: TownsByDistrict = {
+  Jezzine: [
+    ['city', 'Jezzine', 'جزين', 33.5423, 35.586],
+    ['town', 'Aichiyeh', 'العيشية', 33.409, 35.5553],
+    ['town', 'Azour', 'عازور', 33.5601, 35.534],
+    ['town', 'Bkassine', 'بكاسين', 33.5682, 35.5787],
+    ['town', 'Kfarfalous', 'كفرفالوس', 33.5434, 35.475],
+    ['town', 'Kfarhouna', 'كفرحونة', 33.4924, 35.5889],
+    ['town', 'Lebaa', 'لبعا', 33.5483, 35.4534],
+    ['town', 'Machmoucheh', 'مشموشة', 33.579, 35.5688],
+    ['town', 'Qaytouli', 'قيتولي', 33.5374, 35.5496],
+    ['town', 'Roum', 'روم', 33.5498, 35.5266],
+  ],
+  Saida: [
+    ['city', 'Saida', 'صيدا', 33.5626, 35.3678, 'Sidon'],
+    ['town', 'Abra', 'عبرا', 33.5668, 35.4057],
+    ['town', 'Bramieh', 'البرامية', 33.5718, 35.3889],
+    ['town', 'Darb El Sim', 'درب السيم', 33.5305, 35.3799],
+    ['town', 'Hlaliyeh', 'الهلالية', 33.5654, 35.3947],
+    ['town', 'Maghdouche', 'مغدوشة', 33.5226, 35.3854],
+    ['town', 'Majdelyoun', 'مجدليون', 33.5598, 35.4109],
+    ['town', 'Mieh Mieh', 'المية ومية', 33.543, 35.3966, 'Miye Ou Miye'],
+    ['town', 'Salhieh', 'الصالحية', 33.5599, 35.423],
+    ['town', 'Sarafand', 'الصرفند', 33.4498, 35.2949],
+  ],
+  Tyre: [
+    ['city', 'Tyre', 'صور', 33.2741, 35.1925, 'Sour', 'Tyr'],
+    ['town', 'Alma El Chaab', 'علما الشعب', 33.1041, 35.1799],
+    ['town', 'Derdghaya', 'دردغيا', 33.2807, 35.37],
+    ['town', 'Naqoura', 'الناقورة', 33.1182, 35.139],
+    ['town', 'Qana', 'قانا', 33.2083, 35.2993, 'Cana'],
+  ],
+  'Bint Jbeil': [
+    ['town', 'Ain Ebel', 'عين إبل', 33.1116, 35.4008],
+    ['town', 'Bint Jbeil', 'بنت جبيل', 33.121, 35.4305],
+    ['town', 'Debel', 'دبل', 33.1206, 35.3674],
+    ['town', 'Qawzah', 'القوزح', 33.1211, 35.3369],
+    ['town', 'Rmeish', 'رميش', 33.0793, 35.368],
+    ['town', 'Tebnine', 'تبنين', 33.194, 35.4088],
+    ['town', 'Yaroun', 'يارون', 33.08, 35.4226],
+  ],
+  Hasbaya: [
+    ['town', 'Hasbaya', 'حاصبيا', 33.3979, 35.6842],
+    ['town', 'Kawkaba', 'كوكبا', 33.3982, 35.6439],
+    ['town', 'Rashaya El Foukhar', 'راشيا الفخار', 33.354, 35.6665],
+  ],
+  Marjayoun: [
+    ['city', 'Marjayoun', 'مرجعيون', 33.3642, 35.5862, 'Jdeidet Marjayoun'],
+    ['town', 'Bourj El Moulouk', 'برج الملوك', 33.3225, 35.5622],
+    ['town', 'Deir Mimas', 'دير ميماس', 33.3001, 35.5435],
+    ['town', 'Ebel El Saqi', 'إبل السقي', 33.3573, 35.6266],
+    ['town', 'Khiam', 'الخيام', 33.3294, 35.6139],
+    ['town', 'Qlayaa', 'القليعة', 33.3272, 35.5646],
+  ],
+  Nabatieh: [
+    ['city', 'Nabatieh', 'النبطية', 33.377, 35.4845],
+    ['town', 'Jarjouh', 'جرجوع', 33.4462, 35.518],
+  ],
+};
