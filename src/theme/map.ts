@@ -42,3 +42,4 @@ export const MAP_SIZES = {
 
 export const REFERENCE_HALO_OPACITY = 0.2;
 export const ATTRIBUTION_OPACITY = 0.9;
+export const ATTRIBUTION_MAX_TEXT_SCALE = 1.2;
