@@ -1,0 +1,67 @@
+import {
+  createStandIns,
+  type StandInOptions,
+} from '../../../dev/stand-ins/createStandIns';
+import { POSITIONS } from '../../../dev/stand-ins/location';
+import { settingsStore, updateSettings } from '../../settings/settingsStore';
+import { refreshLocation, switchToDeviceLocation } from '../locationActions';
+import { useLocationStore } from '../locationStore';
+
+const ZAHLE = { name: 'Zahle', nameAr: 'زحلة', ...POSITIONS.zahle };
+
+async function launch(options: StandInOptions = {}) {
+  const standIns = createStandIns(options);
+  settingsStore.start(standIns.storage);
+  useLocationStore.setState(useLocationStore.getInitialState());
+  await refreshLocation(standIns);
+  return standIns;
+}
+
+test('a first launch waits for the explanation to be answered', async () => {
+  await launch({ permission: 'undetermined' });
+  expect(useLocationStore.getState().status).toBe('unprompted');
+});
+
+test('a position outside Lebanon is not kept', async () => {
+  await launch({ position: POSITIONS.paris });
+  expect(useLocationStore.getState()).toEqual({
+    status: 'abroad',
+    position: null,
+  });
+});
+
+test('a timeout keeps the previous position', async () => {
+  const standIns = await launch();
+  standIns.location.failure = 'timeout';
+  await refreshLocation(standIns);
+  expect(useLocationStore.getState().position).toEqual(POSITIONS.jounieh);
+});
+
+test('a revoked permission discards the previous position', async () => {
+  const standIns = await launch();
+  standIns.location.permission = 'blocked';
+  await refreshLocation(standIns);
+  expect(useLocationStore.getState().position).toBeNull();
+});
+
+test('a move of a few metres keeps the position', async () => {
+  const standIns = await launch();
+  const { lat, lon } = POSITIONS.jounieh;
+  standIns.location.position = { lat: lat + 0.0001, lon };
+  await refreshLocation(standIns);
+  expect(useLocationStore.getState().position).toEqual(POSITIONS.jounieh);
+});
+
+test('switching to the device position clears the area', async () => {
+  const standIns = await launch();
+  updateSettings({ areaOverride: ZAHLE });
+  await switchToDeviceLocation(standIns);
+  expect(settingsStore.getValue().areaOverride).toBeNull();
+});
+
+test('a failed switch keeps the area', async () => {
+  const standIns = await launch({ permission: 'blocked' });
+  updateSettings({ areaOverride: ZAHLE });
+  await switchToDeviceLocation(standIns);
+  expect(settingsStore.getValue().areaOverride).toEqual(ZAHLE);
+});

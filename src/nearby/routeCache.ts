@@ -1,0 +1,85 @@
+import { getDistanceM, type Coordinates } from '@naqous/domain';
+import type { RoadRoute } from '../platform/routing';
+import { createPersistedStore } from '../storage/createPersistedStore';
+import { isRecord } from '../storage/isRecord';
+
+const MAX_ORIGIN_MOVE_M = 300;
+const MAX_AGE_MS = 10 * 60_000;
+
+export interface Destination extends Coordinates {
+  id: string;
+}
+
+export interface CachedRoute {
+  churchId: string;
+  origin: Coordinates;
+  /** A route to a pin that has since moved is not reused. */
+  destination: Coordinates;
+  /** Null when the server found no road route. */
+  route: RoadRoute | null;
+  /** Epoch milliseconds. */
+  fetchedAt: number;
+}
+
+/** Keyed by church id. */
+export type CachedRoutes = ReadonlyMap<string, CachedRoute>;
+
+function hasNumbers(value: unknown, keys: string[]): boolean {
+  return isRecord(value) && keys.every(key => typeof value[key] === 'number');
+}
+
+function isCachedRoute(value: unknown): value is CachedRoute {
+  return (
+    isRecord(value) &&
+    typeof value.churchId === 'string' &&
+    typeof value.fetchedAt === 'number' &&
+    hasNumbers(value.origin, ['lat', 'lon']) &&
+    hasNumbers(value.destination, ['lat', 'lon']) &&
+    (value.route === null ||
+      hasNumbers(value.route, ['distanceM', 'durationS']))
+  );
+}
+
+export const routeCache = createPersistedStore<CachedRoute[]>({
+  key: 'routes',
+  initialValue: [],
+  parse: stored => (Array.isArray(stored) ? stored.filter(isCachedRoute) : []),
+});
+
+export function isSameOrigin(a: Coordinates, b: Coordinates): boolean {
+  return getDistanceM(a, b) < MAX_ORIGIN_MOVE_M;
+}
+
+function isFresh({ fetchedAt }: CachedRoute, nowMs: number): boolean {
+  return fetchedAt <= nowMs && nowMs - fetchedAt < MAX_AGE_MS;
+}
+
+/** Returns the routes under 10 minutes old that start within 300 m of `origin`. */
+export function readCachedRoutes(
+  origin: Coordinates,
+  destinations: readonly Destination[],
+  nowMs: number,
+): CachedRoutes {
+  const reusable = routeCache
+    .getValue()
+    .filter(
+      cached =>
+        isFresh(cached, nowMs) &&
+        isSameOrigin(cached.origin, origin) &&
+        destinations.some(
+          ({ id, lat, lon }) =>
+            id === cached.churchId &&
+            lat === cached.destination.lat &&
+            lon === cached.destination.lon,
+        ),
+    );
+  return new Map(reusable.map(cached => [cached.churchId, cached]));
+}
+
+/** Also drops expired routes, so that the phone keeps no history of positions. */
+export function addCachedRoutes(routes: CachedRoute[], nowMs: number): void {
+  routeCache.update(cachedRoutes => [
+    ...cachedRoutes.filter(cached => isFresh(cached, nowMs)),
+    ...routes,
+  ]);
+}
