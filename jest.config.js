@@ -14,5 +14,6 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!(@react-native[^/]*|react-native[^/]*|@react-navigation|lucide-react-native|standard-navigation)/)',
   ],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   testTimeout: 60_000,
 };
