@@ -1,4 +1,7 @@
+import { startCatalogue } from '../catalogue/startCatalogue';
 import { startConnectivity } from '../connectivity/startConnectivity';
+import { startFavourites } from '../favourites/startFavourites';
+import { startNearby } from '../nearby/startNearby';
 import type { Unsubscribe } from '../platform/device';
 import type { Services } from '../platform/services';
 import { startSettings } from '../settings/startSettings';
@@ -9,6 +12,9 @@ const START_FUNCTIONS: ((services: Services) => Unsubscribe)[] = [
   startSettings,
   startClock,
   startConnectivity,
+  startCatalogue,
+  startFavourites,
+  startNearby,
 ];
 
 export function startApp(services: Services): Unsubscribe {
