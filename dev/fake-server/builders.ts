@@ -1,7 +1,7 @@
 import type { Church, Rule } from '../../src/api/types';
 import { POSITIONS } from '../stand-ins/location';
 
-export type RuleInput = Partial<Rule>;
+type RuleInput = Partial<Rule>;
 
 export type ChurchInput = Partial<Omit<Church, 'rules'>> & {
   id: string;
@@ -9,10 +9,10 @@ export type ChurchInput = Partial<Omit<Church, 'rules'>> & {
 };
 
 /** Defaults to a Sunday 10:00 mass. */
-function buildRule(churchId: string, index: number, input: RuleInput): Rule {
+export function buildRule(input: RuleInput): Rule {
   return {
-    id: `${churchId}-rule-${index + 1}`,
-    churchId,
+    id: 'rule',
+    churchId: 'church',
     eventType: 'mass',
     titleEn: null,
     titleAr: null,
@@ -57,6 +57,12 @@ export function buildChurch({ rules = [], ...input }: ChurchInput): Church {
     exceptions: [],
     closures: [],
     ...input,
-    rules: rules.map((rule, index) => buildRule(input.id, index, rule)),
+    rules: rules.map((rule, index) =>
+      buildRule({
+        id: `${input.id}-rule-${index + 1}`,
+        churchId: input.id,
+        ...rule,
+      }),
+    ),
   };
 }

@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { DEVELOPMENT_FEED_TOKEN } from '../traffic/feedToken';
 import { getBinaryPath, SERVER_DIRECTORY } from './paths';
 import { runCommand, startService, type ManagedProcess } from './processes';
 import { SetupError } from './SetupError';
@@ -59,8 +58,6 @@ export function configureApiServer({
     HOST: host,
     PORT: String(port),
     SMTP_URL: `smtp://${host}:${smtpPort}`,
-    TRAFFIC_FEED_TOKEN:
-      process.env.TRAFFIC_FEED_TOKEN ?? DEVELOPMENT_FEED_TOKEN,
   };
   const options = { cwd: SERVER_DIRECTORY, env, isVerbose };
   return {

@@ -42,8 +42,12 @@ export function createShare(): ShareStandIn {
   return {
     sharedTexts,
     sharedFiles,
-    shareText: async text => void sharedTexts.push(text),
-    shareFile: async file => void sharedFiles.push(file),
+    async shareText(text) {
+      sharedTexts.push(text);
+    },
+    async shareFile(file) {
+      sharedFiles.push(file);
+    },
   };
 }
 

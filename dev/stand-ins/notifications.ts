@@ -41,7 +41,9 @@ export function createNotifications(clock: Clock): NotificationsStandIn {
       removePending(notification.id);
       service.pending.push({ ...notification, fireAt });
     },
-    display: async notification => void service.displayed.push(notification),
+    async display(notification) {
+      service.displayed.push(notification);
+    },
     cancel: async id => removePending(id),
     getPendingIds: async () => service.pending.map(entry => entry.id),
     subscribeToTaps: taps.subscribe,

@@ -14,6 +14,7 @@ import { assertPortsFree, LOOPBACK_HOST } from '../stack/ports';
 import { startLivePreview } from '../stack/previewServer';
 import { startService, type ManagedProcess } from '../stack/processes';
 import { SetupError } from '../stack/SetupError';
+import { DEVELOPMENT_FEED_TOKEN } from '../traffic/feedToken';
 
 const host = process.env.HOST ?? LOOPBACK_HOST;
 const ports = {
@@ -86,6 +87,7 @@ async function runDevelopmentStack(): Promise<void> {
   await buildMissingGeodata();
 
   console.log('Preparing the database');
+  process.env.TRAFFIC_FEED_TOKEN ??= DEVELOPMENT_FEED_TOKEN;
   const api = configureApiServer({
     databaseUrl,
     host,
