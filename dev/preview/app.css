@@ -14,10 +14,6 @@ body,
 
 * {
   scrollbar-width: none;
-}
-
-input,
-textarea {
   outline: none;
 }
 
