@@ -4,6 +4,7 @@ import { startFavourites } from '../favourites/startFavourites';
 import { startNearby } from '../nearby/startNearby';
 import type { Unsubscribe } from '../platform/device';
 import type { Services } from '../platform/services';
+import { startReminders } from '../reminders/startReminders';
 import { startSettings } from '../settings/startSettings';
 import { startClock } from '../time/startClock';
 
@@ -15,6 +16,7 @@ const START_FUNCTIONS: ((services: Services) => Unsubscribe)[] = [
   startCatalogue,
   startFavourites,
   startNearby,
+  startReminders,
 ];
 
 export function startApp(services: Services): Unsubscribe {

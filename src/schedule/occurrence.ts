@@ -52,6 +52,12 @@ export interface Occurrence {
   closure: ScheduleClosure | null;
 }
 
+/** The fields of an occurrence that its wording needs. */
+export type TimedService = Pick<
+  Occurrence,
+  'eventType' | 'titleEn' | 'titleAr' | 'date' | 'startTime' | 'startAt'
+>;
+
 export const MIDNIGHT = '00:00';
 
 export function toSchedule(
@@ -117,7 +123,10 @@ export function toOccurrence(resolved: ResolvedEntry): Occurrence {
 }
 
 /** 00:00 on tomorrow's date, which people call "tonight". */
-export function isMidnightTonight(occurrence: Occurrence, now: Date): boolean {
+export function isMidnightTonight(
+  occurrence: TimedService,
+  now: Date,
+): boolean {
   return (
     occurrence.startTime === MIDNIGHT &&
     occurrence.date === addDays(getBeirutDate(now), 1)

@@ -14,7 +14,7 @@ import {
   createDateText,
   type DateText,
 } from './dateText';
-import { isMidnightTonight, MIDNIGHT, type Occurrence } from './occurrence';
+import { isMidnightTonight, MIDNIGHT, type TimedService } from './occurrence';
 
 type Titled = Pick<ScheduleEntry, 'eventType' | 'titleEn' | 'titleAr'>;
 
@@ -33,13 +33,13 @@ export interface ScheduleText extends DateText {
   /** "Closed: Restoration", or "Church closed" when there is no reason. */
   formatClosure(closure: ScheduleClosure): string;
   /** "In 42 min", "Starting now" or "Started 8 min ago" */
-  formatRelativeStart(occurrence: Occurrence, now: Date): string;
+  formatRelativeStart(occurrence: TimedService, now: Date): string;
   /** Like `formatRelativeStart`, for the middle of a sentence. */
-  formatInlineRelativeStart(occurrence: Occurrence, now: Date): string;
+  formatInlineRelativeStart(occurrence: TimedService, now: Date): string;
   /** "Today 11:00 am", "Tonight at midnight" or "Started 8 min ago" */
-  formatStart(occurrence: Occurrence, now: Date): string;
+  formatStart(occurrence: TimedService, now: Date): string;
   /** "Mass · today 11:00 am" or "Tonight's midnight mass", with the time zone label. */
-  formatOccurrence(occurrence: Occurrence, now: Date): string;
+  formatOccurrence(occurrence: TimedService, now: Date): string;
 }
 
 function countMinutesUntil(instant: Date, now: Date): number {
@@ -55,7 +55,7 @@ export function createScheduleText(
   const timeZoneLabel =
     device.timeZone === BEIRUT_TIME_ZONE ? null : t('schedule.lebanonTime');
 
-  function formatInlineStart(occurrence: Occurrence, now: Date): string {
+  function formatInlineStart(occurrence: TimedService, now: Date): string {
     const { date, startAt, startTime } = occurrence;
     if (startAt <= now) {
       return text.formatInlineRelativeStart(occurrence, now);

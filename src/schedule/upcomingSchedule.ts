@@ -6,7 +6,6 @@ import {
   listDates,
   resolveEntry,
 } from '@naqous/domain';
-import { getBeirutDate } from './beirutTime';
 import { compareOccurrences } from './expandOccurrences';
 import {
   normalizeSchedule,
@@ -33,7 +32,7 @@ export function hasUpcomingSchedule(input: ScheduleInput, now: Date): boolean {
 /** One-off and feast services from day 8 to a year ahead, cancelled ones included. */
 export function listSpecialServices(
   input: ScheduleInput,
-  now: Date,
+  today: string,
 ): Occurrence[] {
   const schedule = normalizeSchedule(input);
   const entries = [...schedule.rules, ...schedule.events].filter(entry =>
@@ -42,7 +41,6 @@ export function listSpecialServices(
   if (entries.length === 0) {
     return [];
   }
-  const today = getBeirutDate(now);
   return listDates(
     addDays(today, LAST_WINDOW_DAY + 1),
     addDays(today, LAST_SPECIAL_SERVICE_DAY),

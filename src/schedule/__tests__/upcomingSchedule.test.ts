@@ -35,8 +35,7 @@ test('special services start on day 8 and omit regular rules', () => {
       buildEvent({ id: 'day8', date: '2027-01-19' }),
     ],
   });
-  expect(listSpecialServices(schedule, NOW).map(({ key }) => key)).toEqual([
-    'day8:2027-01-19',
-    'easter:2027-03-28',
-  ]);
+  expect(
+    listSpecialServices(schedule, '2027-01-11').map(({ key }) => key),
+  ).toEqual(['day8:2027-01-19', 'easter:2027-03-28']);
 });

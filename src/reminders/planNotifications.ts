@@ -1,0 +1,75 @@
+import type { Schedule } from '@naqous/domain';
+import { findChurchEntry, type LocalCatalogue } from '../catalogue/catalogue';
+import type { LocalNotification } from '../platform/notifications';
+import { toSchedule } from '../schedule/occurrence';
+import type { ScheduleText } from '../schedule/scheduleText';
+import { buildNotification } from './buildNotification';
+import {
+  isDueNow,
+  planSlots,
+  type PlanContext,
+  type PlannedSlot,
+} from './planSlots';
+import type { Reminder, ReminderSlot } from './reminder';
+
+/** iOS keeps 64 pending notifications per app and drops the others silently. */
+const MAX_PENDING_COUNT = 50;
+const EMPTY_SCHEDULE: Schedule = { rules: [], events: [], exceptions: [] };
+
+interface PlanInput extends PlanContext {
+  reminders: Reminder[];
+  catalogue: LocalCatalogue;
+  syncedAt: number;
+  text: ScheduleText;
+}
+
+export interface PendingNotification {
+  notification: LocalNotification;
+  fireAt: Date;
+}
+
+interface NotificationPlan {
+  slots: ReminderSlot[];
+  pending: PendingNotification[];
+  dueNow: LocalNotification[];
+}
+
+/** Two reminders reach the same occurrence when one's rule replaces the other's. */
+function removeDuplicates(planned: PlannedSlot[]): PlannedSlot[] {
+  const entries = planned.map(
+    item => [item.occurrence?.key ?? item.slot.id, item] as const,
+  );
+  return [...new Map(entries).values()];
+}
+
+export function planNotifications(input: PlanInput): NotificationPlan {
+  const { reminders, catalogue, syncedAt, text, now } = input;
+
+  function build(planned: PlannedSlot, shownAt: Date): LocalNotification {
+    const entry = findChurchEntry(catalogue, planned.reminder.churchId);
+    return buildNotification(planned, { entry, shownAt, syncedAt, text });
+  }
+
+  const planned = reminders
+    .flatMap(reminder => {
+      const entry = findChurchEntry(catalogue, reminder.churchId);
+      const schedule = entry && toSchedule(entry.church, entry.denomination);
+      return planSlots(reminder, schedule ?? EMPTY_SCHEDULE, input);
+    })
+    .sort((a, b) => a.slot.fireMs - b.slot.fireMs);
+  const distinct = removeDuplicates(planned);
+
+  return {
+    slots: planned.map(({ slot }) => slot),
+    pending: distinct
+      .filter(({ slot }) => slot.fireMs > now.getTime())
+      .slice(0, MAX_PENDING_COUNT)
+      .map(item => {
+        const fireAt = new Date(item.slot.fireMs);
+        return { notification: build(item, fireAt), fireAt };
+      }),
+    dueNow: distinct
+      .filter(item => isDueNow(item, now))
+      .map(item => build(item, now)),
+  };
+}
