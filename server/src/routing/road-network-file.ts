@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Deserializer, Serializer } from 'node:v8';
@@ -42,12 +41,8 @@ export async function writeRoadNetwork(
   return filePath;
 }
 
-/** Returns null if `directory` has no road graph. */
-export async function readRoadNetwork(
-  directory: string,
-): Promise<RoadNetwork | null> {
+export async function readRoadNetwork(directory: string): Promise<RoadNetwork> {
   const filePath = join(directory, FILE_NAME);
-  if (!existsSync(filePath)) return null;
   try {
     const file = deserialize(await readFile(filePath));
     if (file.formatVersion !== FORMAT_VERSION) {
@@ -56,7 +51,7 @@ export async function readRoadNetwork(
     return file.network;
   } catch (error) {
     throw new Error(
-      `Cannot read "${filePath}" (${(error as Error).message}). Rebuild it with "npm run build:geodata".`,
+      `Cannot read the road graph "${filePath}" (${(error as Error).message}). Build it with "npm run build:geodata".`,
       { cause: error },
     );
   }

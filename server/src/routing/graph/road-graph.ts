@@ -8,6 +8,7 @@ export const ROAD_CLASSES = [
   'tertiary',
   'link',
   'local',
+  'unknown',
 ] as const;
 export type RoadClass = (typeof ROAD_CLASSES)[number];
 

@@ -22,9 +22,9 @@ const ROAD_CLASS_BY_HIGHWAY = new Map<string | undefined, RoadClass>([
   ['tertiary_link', 'link'],
   ['unclassified', 'local'],
   ['residential', 'local'],
-  ['road', 'local'],
   ['living_street', 'local'],
   ['service', 'local'],
+  ['road', 'unknown'],
 ]);
 
 /** Keeps through routes out of car parks, alleys and shared streets. */
