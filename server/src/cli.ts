@@ -1,0 +1,27 @@
+import 'reflect-metadata';
+import { Command } from 'commander';
+import { createImportChurchesCommand } from './church-import/import-churches.command.js';
+import { createMigrateCommand } from './database/migrate.command.js';
+import { describeError } from './errors/describe-error.js';
+import { createBuildGazetteerCommand } from './places/build-gazetteer.command.js';
+import { createBuildGeodataCommand } from './routing/build-geodata.command.js';
+import { createFitTypicalSpeedsCommand } from './traffic/fit-typical-speeds.command.js';
+import { createImportSpeedReadingsCommand } from './traffic/import-speed-readings.command.js';
+import { createSeedCommand } from './seed/seed.command.js';
+
+const program = new Command('naqous')
+  .description('Administration commands of the Naqous server')
+  .addCommand(createMigrateCommand())
+  .addCommand(createSeedCommand())
+  .addCommand(createImportChurchesCommand())
+  .addCommand(createBuildGeodataCommand())
+  .addCommand(createImportSpeedReadingsCommand())
+  .addCommand(createFitTypicalSpeedsCommand())
+  .addCommand(createBuildGazetteerCommand());
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(describeError(error));
+  process.exitCode = 1;
+}
