@@ -1,1 +1,4 @@
 export * from './enums.ts';
+export * from './fieldErrorCodes.ts';
+export * from './limits.ts';
+export * from './validators.ts';

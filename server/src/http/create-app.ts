@@ -1,0 +1,58 @@
+import compress from '@fastify/compress';
+import {
+  ConsoleLogger,
+  type DynamicModule,
+  type LoggerService,
+} from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import {
+  FastifyAdapter,
+  type NestFastifyApplication,
+} from '@nestjs/platform-fastify';
+import { ApiErrorFilter } from '../errors/api-error.filter.js';
+import type { Settings } from '../settings/settings.js';
+import { createValidationPipe } from '../validation/validation.pipe.js';
+import { registerBodyLimits } from './body-limit.js';
+import { registerRequestLog } from './request-log.js';
+
+/** A route that takes more declares its own limit with `@BodyLimit`. */
+const DEFAULT_BODY_LIMIT_BYTES = 256 * 1024;
+const REQUEST_TIMEOUT_MS = 60_000;
+
+export async function createApp(
+  rootModule: DynamicModule,
+  settings: Settings,
+  logger: LoggerService = new ConsoleLogger({
+    json: true,
+    logLevels: [settings.logLevel],
+  }),
+): Promise<NestFastifyApplication> {
+  const adapter = new FastifyAdapter({
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+  });
+  registerBodyLimits(adapter.getInstance());
+  registerRequestLog(adapter.getInstance());
+  const app = await NestFactory.create<NestFastifyApplication>(
+    rootModule,
+    adapter,
+    { logger, abortOnError: false },
+  );
+  app.useSecurityHeaders();
+  if (settings.corsOrigins.length > 0) {
+    app.enableCors({
+      origin: settings.corsOrigins,
+      methods: ['GET', 'POST', 'PUT', 'DELETE'],
+      exposedHeaders: ['content-disposition', 'retry-after'],
+    });
+  }
+  // Request bodies are not decompressed: their limit counts the bytes received.
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+  });
+  app.useGlobalPipes(createValidationPipe());
+  app.useGlobalFilters(new ApiErrorFilter());
+  return app;
+}
