@@ -31,3 +31,8 @@ export function listDirectionsUrls(
       return [webUrl];
   }
 }
+
+/** A link that opens a map on any recipient's phone. */
+export function createMapUrl({ lat, lon }: Coordinates): string {
+  return `https://www.google.com/maps/search/?api=1&query=${lat},${lon}`;
+}

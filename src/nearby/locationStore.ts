@@ -1,14 +1,14 @@
 import type { Coordinates } from '@naqous/domain';
 import { create } from 'zustand';
 
-export const LOCATION_PROBLEMS = [
+const LOCATION_PROBLEMS = [
   'abroad',
   'denied',
   'blocked',
   'timeout',
   'unavailable',
 ] as const;
-export type LocationProblem = (typeof LOCATION_PROBLEMS)[number];
+type LocationProblem = (typeof LOCATION_PROBLEMS)[number];
 
 export type LocationStatus =
   | 'unknown'
@@ -29,9 +29,8 @@ export const useLocationStore = create<LocationState>(() => ({
   position: null,
 }));
 
-export function useLocationProblem(): LocationProblem | null {
-  return useLocationStore(
-    ({ status }) =>
-      LOCATION_PROBLEMS.find(problem => problem === status) ?? null,
-  );
+export function getLocationProblem(
+  status: LocationStatus,
+): LocationProblem | null {
+  return LOCATION_PROBLEMS.find(problem => problem === status) ?? null;
 }

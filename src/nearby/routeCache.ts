@@ -83,3 +83,7 @@ export function addCachedRoutes(routes: CachedRoute[], nowMs: number): void {
     ...routes,
   ]);
 }
+
+export function clearCachedRoutes(): void {
+  routeCache.update(() => []);
+}

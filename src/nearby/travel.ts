@@ -7,7 +7,7 @@ export interface Travel {
   route: RoadRoute | null;
 }
 
-export interface TrafficSummary {
+interface TrafficSummary {
   source: RoadRoute['trafficSource'];
   updatedAt: Date;
 }

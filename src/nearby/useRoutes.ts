@@ -5,13 +5,14 @@ import { useServices } from '../platform/services';
 import { useNow } from '../time/nowStore';
 import { fetchRoutes } from './fetchRoutes';
 import {
+  clearCachedRoutes,
   isSameOrigin,
   readCachedRoutes,
   type CachedRoutes,
   type Destination,
 } from './routeCache';
 
-interface RoutesState {
+export interface RoutesState {
   routes: CachedRoutes;
   /** The first request for this origin has not been answered. */
   isLoading: boolean;
@@ -21,16 +22,16 @@ const NO_ROUTES: RoutesState = { routes: new Map(), isLoading: false };
 
 /**
  * Returns road routes from `origin`; none while offline. Expired and failed
- * routes are requested again each minute and when `retryCount` changes.
+ * routes are requested again each minute; `refresh` requests them all.
  */
 export function useRoutes(
   origin: Coordinates | null,
   destinations: readonly Destination[],
-  retryCount = 0,
-): RoutesState {
+): RoutesState & { refresh(): void } {
   const services = useServices();
   const isOnline = useIsOnline();
   const now = useNow();
+  const [refreshCount, setRefreshCount] = useState(0);
   const [response, setResponse] = useState<{
     origin: Coordinates;
     routes: CachedRoutes;
@@ -49,9 +50,9 @@ export function useRoutes(
     return () => {
       isCurrent = false;
     };
-  }, [services, origin, destinations, isOnline, now, retryCount]);
+  }, [services, origin, destinations, isOnline, now, refreshCount]);
 
-  return useMemo(() => {
+  const state = useMemo(() => {
     if (!origin || !isOnline) {
       return NO_ROUTES;
     }
@@ -62,4 +63,11 @@ export function useRoutes(
     const routes = readCachedRoutes(origin, destinations, nowMs);
     return { routes, isLoading: routes.size < destinations.length };
   }, [services, origin, destinations, isOnline, response]);
+
+  function refresh(): void {
+    clearCachedRoutes();
+    setRefreshCount(count => count + 1);
+  }
+
+  return { ...state, refresh };
 }

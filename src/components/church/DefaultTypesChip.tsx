@@ -1,0 +1,40 @@
+import { EVENT_TYPES } from '@naqous/domain';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactNode } from 'react';
+import { useScheduleText } from '../../schedule/useScheduleText';
+import { updateSettings, useSetting } from '../../settings/settingsStore';
+import { Chip, MultiChoiceSheet } from '../ui';
+
+/** Shows that the default prayer types filter this screen, and edits them. */
+export function DefaultTypesChip(): ReactNode {
+  const { t, formatEventType } = useScheduleText();
+  const defaultTypes = useSetting('defaultTypes');
+  const [isEditing, setIsEditing] = useState(false);
+  const types = defaultTypes
+    .map(formatEventType)
+    .join(t('common.listSeparator'));
+  return (
+    <>
+      {defaultTypes.length > 0 && (
+        <Chip
+          label={t('home.soonest.filter', { types })}
+          accessibilityLabel={t('home.soonest.changeFilter', { types })}
+          trailingIcon={ChevronDown}
+          isSelected
+          onPress={() => setIsEditing(true)}
+        />
+      )}
+      <MultiChoiceSheet
+        isVisible={isEditing}
+        title={t('home.soonest.filterTitle')}
+        options={EVENT_TYPES.map(value => ({
+          value,
+          label: formatEventType(value),
+        }))}
+        values={defaultTypes}
+        onChange={values => updateSettings({ defaultTypes: values })}
+        onClose={() => setIsEditing(false)}
+      />
+    </>
+  );
+}

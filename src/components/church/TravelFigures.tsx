@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getDriveMinutes, type Travel } from '../../nearby/travel';
+import {
+  formatShortDuration,
+  formatTravelDistance,
+} from '../../nearby/travelText';
+import { useTheme } from '../../theme/theme';
+import { SPACING } from '../../theme/tokens';
+import { Text } from '../ui';
+
+/** Drive time over road distance, or the straight line over its label. */
+export function TravelFigures({ travel }: { travel: Travel }): ReactNode {
+  const { t } = useTranslation();
+  const { isLargeText } = useTheme();
+  const distance = formatTravelDistance(travel, t);
+  const [figure, detail] = travel.route
+    ? [formatShortDuration(getDriveMinutes(travel.route), t), distance]
+    : [distance, t('church.travel.straightLine')];
+  return (
+    <View style={isLargeText ? styles.line : styles.column}>
+      <Text weight="semibold">{figure}</Text>
+      <Text variant="caption" color="textSecondary">
+        {detail}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { alignItems: 'flex-end' },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+  },
+});
