@@ -2,6 +2,7 @@ import { startCatalogue } from '../catalogue/startCatalogue';
 import { startConnectivity } from '../connectivity/startConnectivity';
 import { startFavourites } from '../favourites/startFavourites';
 import { startNearby } from '../nearby/startNearby';
+import { startPlaces } from '../places/startPlaces';
 import type { Unsubscribe } from '../platform/device';
 import type { Services } from '../platform/services';
 import { startReminders } from '../reminders/startReminders';
@@ -16,6 +17,7 @@ const START_FUNCTIONS: ((services: Services) => Unsubscribe)[] = [
   startCatalogue,
   startFavourites,
   startNearby,
+  startPlaces,
   startReminders,
 ];
 

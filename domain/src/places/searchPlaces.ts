@@ -1,15 +1,22 @@
 import { MatchQuality } from '../text/matchWord.ts';
+import { isPlainRespelling } from '../text/nameSimilarity.ts';
 import { splitWords } from '../text/splitWords.ts';
 import { TextIndex, type TextMatch } from '../text/TextIndex.ts';
 import type { Place, PlaceKind } from './place.ts';
 
 const DEFAULT_RESULT_LIMIT = 20;
+const MAX_ADDRESS_PART_COUNT = 4;
 
 /**
  * A rank is a match score plus a kind score. A main town that is still being
  * typed outranks a village that sounds like the query, but not one spelled so.
  */
-const MATCH_SCORES = { sameSpelling: 100, sameName: 80, partial: 60 };
+const MATCH_SCORES = {
+  sameSpelling: 100,
+  respelling: 83,
+  sameName: 80,
+  partial: 60,
+};
 const KIND_SCORES: Record<PlaceKind, number> = {
   city: 25,
   town: 23,
@@ -51,12 +58,17 @@ export function getPlaceIndex(places: readonly Place[]): TextIndex<PlaceName> {
   return index;
 }
 
-function getMatchScore({ quality, isComplete }: TextMatch<PlaceName>): number {
+function getMatchScore(
+  { item, quality, isComplete }: TextMatch<PlaceName>,
+  query: string,
+): number {
   if (isComplete && quality === MatchQuality.exact) {
     return MATCH_SCORES.sameSpelling;
   }
   if (isComplete && quality === MatchQuality.equivalent) {
-    return MATCH_SCORES.sameName;
+    return isPlainRespelling(query, item.name)
+      ? MATCH_SCORES.respelling
+      : MATCH_SCORES.sameName;
   }
   return MATCH_SCORES.partial + (isComplete ? 1 : 0);
 }
@@ -65,7 +77,7 @@ function rankPlaces(places: readonly Place[], query: string): RankedPlace[] {
   const bestByPlace = new Map<Place, RankedPlace>();
   for (const match of getPlaceIndex(places).search(splitWords(query))) {
     const { place } = match.item;
-    const matchScore = getMatchScore(match);
+    const matchScore = getMatchScore(match, query);
     if (matchScore > (bestByPlace.get(place)?.matchScore ?? 0)) {
       const rank = matchScore + KIND_SCORES[place.kind];
       bestByPlace.set(place, { place, matchScore, rank });
@@ -76,18 +88,27 @@ function rankPlaces(places: readonly Place[], query: string): RankedPlace[] {
   );
 }
 
-/** Ranks the part of an address ("Main Street, Sarba") that best names a place. */
-function rankAddressParts(
+/** Finds the place in an address ("Main Street, Sarba") or before its district ("Blat Jbeil"). */
+function rankQueryParts(
   places: readonly Place[],
   query: string,
 ): RankedPlace[] {
-  for (const part of query.split(/[,،]/, 4)) {
-    const ranked = rankPlaces(places, part);
-    if (ranked.some(({ matchScore }) => matchScore >= MATCH_SCORES.sameName)) {
+  const withoutLastWord = splitWords(query).slice(0, -1).join(' ');
+  const parts = [
+    ...query.split(/[,،]/, MAX_ADDRESS_PART_COUNT),
+    withoutLastWord,
+  ];
+  for (const part of parts.filter(candidate => candidate !== query)) {
+    const ranked = rankPlaces(places, part).filter(isSameName);
+    if (ranked.length > 0) {
       return ranked;
     }
   }
   return [];
+}
+
+function isSameName({ matchScore }: RankedPlace): boolean {
+  return matchScore >= MATCH_SCORES.sameName;
 }
 
 /** Returns the places that match `query` in any spelling, best first. */
@@ -97,8 +118,8 @@ export function searchPlaces(
   limit = DEFAULT_RESULT_LIMIT,
 ): Place[] {
   let ranked = rankPlaces(places, query);
-  if (ranked.length === 0 && /[,،]/.test(query)) {
-    ranked = rankAddressParts(places, query);
+  if (ranked.length === 0) {
+    ranked = rankQueryParts(places, query);
   }
   return ranked.slice(0, limit).map(({ place }) => place);
 }
@@ -111,9 +132,7 @@ export function findExactPlace(
   places: readonly Place[],
   query: string,
 ): Place | null {
-  const [best, ...others] = rankPlaces(places, query).filter(
-    ({ matchScore }) => matchScore >= MATCH_SCORES.sameName,
-  );
+  const [best, ...others] = rankPlaces(places, query).filter(isSameName);
   if (!best) {
     return null;
   }

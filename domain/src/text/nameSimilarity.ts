@@ -1,4 +1,5 @@
 import { isTypoOf } from './isTypoOf.ts';
+import { containsArabic } from './normalizeText.ts';
 import {
   arePronunciationsCompatible,
   getPronunciations,
@@ -61,6 +62,20 @@ export function areNamesEquivalent(first: string, second: string): boolean {
   return (
     isSubset(firstWords, secondWords, areWordsEquivalent) &&
     isSubset(secondWords, firstWords, areWordsEquivalent)
+  );
+}
+
+/**
+ * Tests for a closer likeness than equivalence: one script, one word order, and
+ * no silent letter. "Babdat" is equivalent to Baabda too, but respells Baabdat.
+ */
+export function isPlainRespelling(first: string, second: string): boolean {
+  const [firstReading] = getPronunciations(splitWords(first).join(''));
+  const [secondReading] = getPronunciations(splitWords(second).join(''));
+  return (
+    containsArabic(first) === containsArabic(second) &&
+    Boolean(firstReading && secondReading) &&
+    arePronunciationsCompatible(firstReading, secondReading)
   );
 }
 

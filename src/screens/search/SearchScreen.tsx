@@ -1,6 +1,19 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCatalogueStore } from '../../catalogue/catalogueStore';
+import { CataloguePlaceholder } from '../../components/church/CataloguePlaceholder';
 import { Screen } from '../../components/ui';
+import { CatalogueSearch } from './CatalogueSearch';
 
 export function SearchScreen(): ReactNode {
-  return <Screen title="Search">{null}</Screen>;
+  const { t } = useTranslation();
+  const catalogue = useCatalogueStore(state => state.catalogue);
+  if (catalogue) {
+    return <CatalogueSearch catalogue={catalogue} />;
+  }
+  return (
+    <Screen isTabRoot title={t('search.title')}>
+      <CataloguePlaceholder />
+    </Screen>
+  );
 }

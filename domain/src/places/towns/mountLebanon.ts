@@ -43,7 +43,7 @@ export const MOUNT_LEBANON_TOWNS: TownsByDistrict = {
     ['town', 'Jiyeh', 'الجية', 33.6674, 35.4251],
     ['town', 'Joun', 'جون', 33.5838, 35.459],
     ['town', 'Maasser El Chouf', 'معاصر الشوف', 33.6672, 35.6703],
-    ['town', 'Majd El Meouch', 'مجد المعوش', 33.7244, 35.6222],
+    ['town', 'Majd El Meouch', 'مجد المعوش', 33.7244, 35.6222, 'Majdel Meouch'],
     ['town', 'Moukhtara', 'المختارة', 33.6578, 35.6148],
     ['town', 'Naameh', 'الناعمة', 33.7472, 35.4649],
     ['town', 'Rmeileh', 'الرميلة', 33.6068, 35.404],
