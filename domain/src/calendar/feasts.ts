@@ -17,7 +17,7 @@ export interface ChurchCalendar {
   christmas: MonthDay;
 }
 
-const EASTER_OFFSET_DAYS = {
+export const EASTER_OFFSET_DAYS = {
   ashMonday: -48,
   ashWednesday: -46,
   palmSunday: -7,
@@ -55,6 +55,15 @@ type MovableFeast = keyof typeof EASTER_OFFSET_DAYS;
 type FixedFeast = keyof typeof FIXED_DATES;
 export type FeastCode =
   MovableFeast | FixedFeast | 'christmasEve' | 'christmas';
+
+export const MOVABLE_FEASTS = Object.keys(EASTER_OFFSET_DAYS) as MovableFeast[];
+
+export const FEAST_CODES: readonly FeastCode[] = [
+  ...MOVABLE_FEASTS,
+  ...(Object.keys(FIXED_DATES) as FixedFeast[]),
+  'christmasEve',
+  'christmas',
+];
 
 interface FeastList {
   movable: MovableFeast[];

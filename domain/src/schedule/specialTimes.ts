@@ -11,7 +11,7 @@ import {
 import type { EasterCalendar } from '../catalogue/enums.ts';
 import { findClosure, isOneOffEvent, resolveDay } from './resolveDay.ts';
 import { getSeasonRange } from './season.ts';
-import type { Schedule, ScheduleEvent, ScheduleRule } from './types.ts';
+import type { Schedule, ScheduleEvent, ScheduleRule, Season } from './types.ts';
 
 /** Covers a novena, or Palm Sunday to Easter Monday, but not summer hours. */
 const MAX_SPECIAL_RANGE_DAYS = 14;
@@ -20,6 +20,15 @@ const SAMPLE_YEAR = 2028;
 
 function isShortRange(startDate: string, endDate: string): boolean {
   return countDaysBetween(startDate, endDate) < MAX_SPECIAL_RANGE_DAYS;
+}
+
+/** Whether `season` lasts at most two weeks. */
+export function isShortSeason(
+  season: Season,
+  calendar: EasterCalendar,
+): boolean {
+  const { startDate, endDate } = getSeasonRange(season, SAMPLE_YEAR, calendar);
+  return isShortRange(startDate, endDate);
 }
 
 /** A one-off event, a feast rule, or a rule that is limited to two weeks. */
@@ -34,8 +43,7 @@ export function isSpecialEntry(
   if (validFrom && validUntil && isShortRange(validFrom, validUntil)) {
     return true;
   }
-  const range = season && getSeasonRange(season, SAMPLE_YEAR, calendar);
-  return !!range && isShortRange(range.startDate, range.endDate);
+  return !!season && isShortSeason(season, calendar);
 }
 
 /** An added concert or meeting says nothing about that day's prayers. */
