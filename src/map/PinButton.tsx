@@ -2,7 +2,8 @@ import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { MapPin } from '../platform/views';
 import { OPACITY, SIZE } from '../theme/tokens';
-import { getPinSize, PinIcon } from './PinIcon';
+import { PinIcon } from './PinIcon';
+import { getPinSize } from './pinShape';
 
 interface PinButtonProps {
   pin: MapPin;

@@ -32,7 +32,7 @@ function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
-function clampCamera({ x, y, zoom }: Camera): Camera {
+export function clampCamera({ x, y, zoom }: Camera): Camera {
   return {
     x: clamp(x, LEBANON_WORLD_BOUNDS.minX, LEBANON_WORLD_BOUNDS.maxX),
     y: clamp(y, LEBANON_WORLD_BOUNDS.minY, LEBANON_WORLD_BOUNDS.maxY),

@@ -49,24 +49,25 @@ export function getWorldSize(zoom: number): number {
   return TILE_SIZE * 2 ** zoom;
 }
 
+function getTileIndexes(zoom: number, worldBounds: Bounds): Bounds {
+  const tileCount = 2 ** zoom;
+  return {
+    minX: Math.floor(worldBounds.minX * tileCount),
+    minY: Math.floor(worldBounds.minY * tileCount),
+    maxX: Math.floor(worldBounds.maxX * tileCount),
+    maxY: Math.floor(worldBounds.maxY * tileCount),
+  };
+}
+
 /** Returns the indexes of the bundled tiles at `zoom` that intersect `worldBounds`. */
 export function getTileRange(zoom: number, worldBounds: Bounds): Bounds {
-  const getIndex = (value: number) => Math.floor(value * 2 ** zoom);
-  const getFirst = (side: 'minX' | 'minY') =>
-    Math.max(
-      getIndex(worldBounds[side]),
-      getIndex(LEBANON_WORLD_BOUNDS[side]) - MARGIN_TILE_COUNT,
-    );
-  const getLast = (side: 'maxX' | 'maxY') =>
-    Math.min(
-      getIndex(worldBounds[side]),
-      getIndex(LEBANON_WORLD_BOUNDS[side]) + MARGIN_TILE_COUNT,
-    );
+  const requested = getTileIndexes(zoom, worldBounds);
+  const lebanon = getTileIndexes(zoom, LEBANON_WORLD_BOUNDS);
   return {
-    minX: getFirst('minX'),
-    minY: getFirst('minY'),
-    maxX: getLast('maxX'),
-    maxY: getLast('maxY'),
+    minX: Math.max(requested.minX, lebanon.minX - MARGIN_TILE_COUNT),
+    minY: Math.max(requested.minY, lebanon.minY - MARGIN_TILE_COUNT),
+    maxX: Math.min(requested.maxX, lebanon.maxX + MARGIN_TILE_COUNT),
+    maxY: Math.min(requested.maxY, lebanon.maxY + MARGIN_TILE_COUNT),
   };
 }
 

@@ -2,14 +2,12 @@
 export const TILE_COLORS = {
   light: {
     sea: '#C5DAEA',
-    land: '#F0EBDC',
+    land: '#EFE9D9',
     foreignLand: '#E4E0D7',
     border: '#BDB4A3',
     road: '#FFFFFF',
-    roadCasing: '#E0D8C3',
     highway: '#E8C98B',
-    cityLabel: '#3E3A35',
-    townLabel: '#67625B',
+    label: '#5C574F',
   },
   dark: {
     sea: '#122233',
@@ -17,14 +15,11 @@ export const TILE_COLORS = {
     foreignLand: '#1B1A18',
     border: '#57524A',
     road: '#4A463F',
-    roadCasing: '#1F1D1B',
     highway: '#7D6840',
-    cityLabel: '#D9D4CB',
-    townLabel: '#A9A49B',
+    label: '#B3AEA5',
   },
 } as const;
 
-export type TileScheme = keyof typeof TILE_COLORS;
 export type TileColors = Record<keyof typeof TILE_COLORS.light, string>;
 
 export const MAP_SIZES = {
