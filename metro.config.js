@@ -1,11 +1,25 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+/** Large directories that no bundle imports from. The native builds package the tiles. */
+const IGNORED_DIRECTORIES = [
+  'android',
+  'ios',
+  'server',
+  'assets/geodata/tiles',
+  'assets/geodata/tiles.partial',
+  'domain/dist',
+  'screenshots',
+  'test-results',
+];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+function createDirectoryPattern(directory) {
+  const prefix = path.join(__dirname, directory, path.sep);
+  return new RegExp(`^${prefix.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
+}
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines API_URL, so a cached module must not outlive a change to it.
+  cacheVersion: `API_URL=${process.env.API_URL ?? ''}`,
+  resolver: { blockList: IGNORED_DIRECTORIES.map(createDirectoryPattern) },
+});
