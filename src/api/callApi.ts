@@ -3,7 +3,7 @@ import type { Schemas } from './types';
 
 export const API_TIMEOUT_MS = 8_000;
 
-interface ApiReply<Data> {
+export interface ApiReply<Data> {
   data?: Data;
   error?: unknown;
   response: Response;

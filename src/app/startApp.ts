@@ -1,3 +1,4 @@
+import { startAuth } from '../auth/startAuth';
 import { startCatalogue } from '../catalogue/startCatalogue';
 import { startConnectivity } from '../connectivity/startConnectivity';
 import { startFavourites } from '../favourites/startFavourites';
@@ -14,6 +15,7 @@ const START_FUNCTIONS: ((services: Services) => Unsubscribe)[] = [
   startSettings,
   startClock,
   startConnectivity,
+  startAuth,
   startCatalogue,
   startFavourites,
   startNearby,

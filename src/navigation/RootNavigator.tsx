@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { AdminScreen } from '../screens/admin/AdminScreen';
 import { AdminChangesScreen } from '../screens/admin/AdminChangesScreen';
 import { AdminDenominationsScreen } from '../screens/admin/AdminDenominationsScreen';
@@ -21,15 +21,26 @@ import { ScheduleEditorScreen } from '../screens/schedule-editor/ScheduleEditorS
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { LocationHelpScreen } from '../screens/settings/LocationHelpScreen';
 import { SignInScreen } from '../screens/sign-in/SignInScreen';
+import { StaffGate } from '../screens/sign-in/StaffGate';
 import { SpreadsheetScreen } from '../screens/spreadsheet/SpreadsheetScreen';
+import { useStaffCacheLifecycle } from '../staff/useStaffCacheLifecycle';
 import { useTheme } from '../theme/theme';
 import type { RootParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 
 const Root = createNativeStackNavigator<RootParams>();
 
+function renderStaffLayout({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  return <StaffGate>{children}</StaffGate>;
+}
+
 export function RootNavigator(): ReactNode {
   const { isMotionReduced } = useTheme();
+  useStaffCacheLifecycle();
   return (
     <Root.Navigator
       screenOptions={{
@@ -45,7 +56,7 @@ export function RootNavigator(): ReactNode {
       <Root.Screen name="LocationHelp" component={LocationHelpScreen} />
       <Root.Screen name="About" component={AboutScreen} />
       <Root.Screen name="SignIn" component={SignInScreen} />
-      <Root.Group>
+      <Root.Group screenLayout={renderStaffLayout}>
         <Root.Screen name="Dashboard" component={DashboardScreen} />
         <Root.Screen name="ChurchForm" component={ChurchFormScreen} />
         <Root.Screen name="ScheduleEditor" component={ScheduleEditorScreen} />

@@ -15,6 +15,7 @@ interface DialogProps {
   cancelLabel?: string;
   isDestructive?: boolean;
   isBusy?: boolean;
+  isConfirmDisabled?: boolean;
   onConfirm(): void;
   onCancel(): void;
   /** Shown under the message, such as a list of what would be deleted or an error. */
@@ -29,6 +30,7 @@ export function Dialog({
   cancelLabel,
   isDestructive = false,
   isBusy,
+  isConfirmDisabled,
   onConfirm,
   onCancel,
   children,
@@ -50,6 +52,7 @@ export function Dialog({
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
             isBusy={isBusy}
+            isDisabled={isConfirmDisabled}
             onPress={onConfirm}
           />
           <Button

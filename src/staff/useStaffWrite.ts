@@ -1,0 +1,79 @@
+import {
+  useMutation,
+  useQueryClient,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+import { useRef } from 'react';
+import type { ApiError, ApiErrorCode } from '../api/ApiError';
+import { callApi, type ApiReply } from '../api/callApi';
+import { syncCatalogue } from '../catalogue/syncCatalogue';
+import { useServices } from '../platform/services';
+import { STAFF_QUERY_KEY } from './queryKeys';
+
+/** Refusals which prove that the phone's copy of a record is out of date. */
+const STALE_DATA_CODES: ApiErrorCode[] = [
+  'version_conflict',
+  'not_found',
+  'exception_exists',
+];
+
+interface StaffWriteOptions<Data> {
+  timeoutMs?: number;
+  onSuccess?(data: Data): void;
+}
+
+/** What a save bar or dialog shows of a write. */
+export interface WriteState {
+  isPending: boolean;
+  error: ApiError | null;
+}
+
+/**
+ * Sends a staff write, then refreshes the staff queries and the catalogue.
+ * While a request runs, another call shares it, so a double tap writes once.
+ */
+export function useStaffWrite<Variables, Data>(
+  sendRequest: (
+    variables: Variables,
+    signal: AbortSignal,
+  ) => Promise<ApiReply<Data>>,
+  { timeoutMs, onSuccess }: StaffWriteOptions<Data> = {},
+): UseMutationResult<Data, ApiError, Variables> {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const runningWrite = useRef<Promise<Data> | null>(null);
+
+  function refreshData(): Promise<unknown> {
+    return Promise.all([
+      queryClient.invalidateQueries({ queryKey: STAFF_QUERY_KEY }),
+      syncCatalogue(services),
+    ]);
+  }
+
+  const mutation = useMutation<Data, ApiError, Variables>({
+    mutationFn: variables =>
+      callApi(signal => sendRequest(variables, signal), timeoutMs),
+    onSuccess(data) {
+      onSuccess?.(data);
+      void refreshData();
+    },
+    // Awaited, so that the newer record is at hand when the error appears.
+    async onError(error) {
+      if (STALE_DATA_CODES.includes(error.code)) {
+        await refreshData();
+      }
+    },
+  });
+
+  const mutateAsync: typeof mutation.mutateAsync = (...parameters) => {
+    runningWrite.current ??= mutation.mutateAsync(...parameters).finally(() => {
+      runningWrite.current = null;
+    });
+    return runningWrite.current;
+  };
+  // The caller of `mutate` reads a failure from `error`.
+  const mutate: typeof mutation.mutate = (...parameters) => {
+    mutateAsync(...parameters).catch(() => {});
+  };
+  return { ...mutation, mutate, mutateAsync };
+}
