@@ -2,10 +2,11 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
+  settings: { 'import/ignore': ['node_modules'] },
   ignorePatterns: [
     'dist/',
-    'assets/',
-    'screenshots/',
+    '/assets/',
+    '/screenshots/',
     'test-results/',
     'src/api/schema.d.ts',
   ],

@@ -8,6 +8,7 @@ import errors from './errors.json';
 import favourites from './favourites.json';
 import home from './home.json';
 import map from './map.json';
+import phone from './phone.json';
 import reminders from './reminders.json';
 import schedule from './schedule.json';
 import scheduleEditor from './scheduleEditor.json';
@@ -26,6 +27,7 @@ export const en = {
   favourites,
   home,
   map,
+  phone,
   reminders,
   schedule,
   scheduleEditor,
