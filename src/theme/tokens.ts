@@ -19,6 +19,8 @@ export const ICON_SIZE = {
   hero: 40,
 } as const;
 
+export const LARGE_TEXT_ICON_SCALE = 1.25;
+
 export const SIZE = {
   border: 1,
   focusBorder: 2,

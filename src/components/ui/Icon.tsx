@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../theme/palette';
 import { useTheme } from '../../theme/theme';
-import { ICON_SIZE } from '../../theme/tokens';
+import { ICON_SIZE, LARGE_TEXT_ICON_SCALE } from '../../theme/tokens';
 
 export type IconGlyph = LucideIcon;
 
@@ -26,7 +26,8 @@ export function Icon({
   isFilled = false,
   isDirectional = false,
 }: IconProps): ReactNode {
-  const { colors, direction } = useTheme();
+  const { colors, direction, isLargeText } = useTheme();
+  const scale = isLargeText && size !== 'hero' ? LARGE_TEXT_ICON_SCALE : 1;
   const strokeColor = tint ?? colors[color];
   return (
     <View
@@ -34,7 +35,7 @@ export function Icon({
       style={isDirectional && direction === 'rtl' && styles.mirrored}
     >
       <Glyph
-        size={ICON_SIZE[size]}
+        size={ICON_SIZE[size] * scale}
         color={strokeColor}
         fill={isFilled ? strokeColor : 'none'}
       />

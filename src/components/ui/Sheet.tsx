@@ -78,7 +78,8 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     paddingStart: GUTTER,
     paddingEnd: SPACING.xs,
-    paddingVertical: SPACING.sm,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
   },
   titles: { flex: 1, paddingVertical: SPACING.xs },
   content: {
