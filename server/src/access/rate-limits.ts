@@ -26,7 +26,11 @@ function createHourlyThrottler(
 /** Counts are per route, IP address and instance, and are never stored. */
 export function createThrottlers(settings: Settings): ThrottlerOptions[] {
   return [
-    { limit: settings.rateLimitPerMinute, ttl: minutes(1) },
+    {
+      limit: settings.rateLimitPerMinute,
+      ttl: minutes(1),
+      skipIf: () => settings.rateLimitPerMinute === 0,
+    },
     createHourlyThrottler('signIn', settings.signInRateLimitPerHour),
     createHourlyThrottler('report', settings.reportRateLimitPerHour),
   ];

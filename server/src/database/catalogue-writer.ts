@@ -25,10 +25,23 @@ export class CatalogueWriter {
     author: { email: string } | null,
     work: (transaction: WriteTransaction) => Promise<Result>,
   ): Promise<Result> {
+    return this.writeAndRead(
+      author,
+      async (_db, result: Result) => result,
+      work,
+    );
+  }
+
+  /** Calls `read` just before COMMIT, when the churches' timestamps are set. */
+  writeAndRead<Key, Result>(
+    author: { email: string } | null,
+    read: (db: Database, key: Key) => Promise<Result>,
+    work: (transaction: WriteTransaction) => Promise<Key>,
+  ): Promise<Result> {
     return this.database.runTransaction(async db => {
       const [state] = await db.select().from(catalogueState).for('update');
       const transaction = new WriteTransaction(db);
-      const result = await work(transaction);
+      const key = await work(transaction);
       await publishRevision(transaction, state.revision + 1);
       const actorEmail = author?.email ?? null;
       await insertRows(
@@ -36,7 +49,7 @@ export class CatalogueWriter {
         changeLog,
         transaction.changeEntries.map(entry => ({ ...entry, actorEmail })),
       );
-      return result;
+      return read(db, key);
     });
   }
 }

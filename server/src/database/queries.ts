@@ -39,3 +39,10 @@ export async function insertRows<Table extends PgTable>(
         as source(${sql.join(definitions, sql`, `)})`);
   }
 }
+
+/** Selects a timestamp as the string that `Date.toISOString` would give. */
+export function selectInstant<Value extends string | null = string>(
+  column: Column,
+): SQL<Value> {
+  return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}

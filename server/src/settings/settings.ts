@@ -20,7 +20,7 @@ const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   TRUSTED_PROXIES: listSchema,
   CORS_ORIGINS: listSchema,
-  RATE_LIMIT_PER_MINUTE: countSchema.default(3000),
+  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(0).default(3000),
   SIGN_IN_RATE_LIMIT_PER_HOUR: countSchema.default(600),
   REPORT_RATE_LIMIT_PER_HOUR: countSchema.default(20),
   CATALOGUE_PAGE_SIZE: countSchema.max(5000).default(1000),
@@ -38,6 +38,7 @@ export class Settings {
   readonly port: number;
   readonly trustedProxies: string[];
   readonly corsOrigins: string[];
+  /** 0 turns the limit off, for a proxy that applies its own. */
   readonly rateLimitPerMinute: number;
   readonly signInRateLimitPerHour: number;
   readonly reportRateLimitPerHour: number;

@@ -2,6 +2,7 @@ import {
   isSupportedDate,
   isValidDurationMin,
   isValidEmail,
+  isValidMonthDay,
   isValidTime,
   isValidWebsite,
   LEBANON_BOUNDS,
@@ -97,3 +98,7 @@ export const optionalPhoneSchema = createOptionalTextSchema(
   }
   return phone;
 });
+
+export const monthDaySchema = z
+  .object({ month: z.int().min(1).max(12), day: z.int().min(1).max(31) })
+  .refine(({ month, day }) => isValidMonthDay(month, day), 'invalid_date');

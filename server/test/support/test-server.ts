@@ -1,6 +1,3 @@
-import { randomBytes, randomUUID } from 'node:crypto';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import type { LoggerService, ModuleMetadata } from '@nestjs/common';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import supertest from 'supertest';
@@ -15,6 +12,7 @@ import {
 import { createApp } from '../../src/http/create-app.js';
 import type { Environment } from '../../src/settings/parse-environment.js';
 import { Settings } from '../../src/settings/settings.js';
+import { createTestEnvironment } from './environment.js';
 import { insertStaffUser, type StaffUserOptions } from './fixtures.js';
 import { Mailbox } from './mailbox.js';
 import { createTestDatabase, type TestDatabase } from './test-database.js';
@@ -26,19 +24,6 @@ interface TestServerOptions {
   environment?: Environment;
   /** Modules to load in addition to those of `AppModule`. */
   imports?: ModuleMetadata['imports'];
-}
-
-export function createTestEnvironment(
-  databaseUrl: string,
-  smtpUrl: string,
-): Environment {
-  return {
-    DATABASE_URL: databaseUrl,
-    SMTP_URL: smtpUrl,
-    MAIL_FROM: 'Naqous <naqous@example.org>',
-    AUTH_SECRET: randomBytes(32).toString('hex'),
-    SERVER_GEODATA_DIRECTORY: join(tmpdir(), `naqous-absent-${randomUUID()}`),
-  };
 }
 
 /** The whole API on a loopback port, with its own database and SMTP server. */

@@ -1,0 +1,99 @@
+import { findOrphanedExceptions, ruleOccursOn } from '@naqous/domain';
+import { Injectable } from '@nestjs/common';
+import type { Actor } from '../access/actor.js';
+import type { StaffChurch } from '../churches/churches.dto.js';
+import type { Database } from '../database/database.service.js';
+import { getRecord } from '../database/records.js';
+import { type ExceptionRow, rules } from '../database/schema/index.js';
+import { ApiError, createValidationError } from '../errors/api-error.js';
+import { EXCEPTION_KIND, RULE_KIND } from './entry-kinds.js';
+import type { ExceptionCreate, ExceptionUpdate } from './exceptions.dto.js';
+import type { RuleUpdate } from './rules.dto.js';
+import { TimetableWriter } from './timetable-writer.js';
+import {
+  deleteExceptions,
+  getEasterCalendar,
+  listExceptions,
+} from './timetables.repository.js';
+
+/** Keeps every exception on a date that its rule has. */
+@Injectable()
+export class TimetablesService {
+  constructor(private readonly writer: TimetableWriter) {}
+
+  updateRule(
+    actor: Actor,
+    id: string,
+    { deleteOrphanedExceptions, ...update }: RuleUpdate,
+  ): Promise<StaffChurch> {
+    return this.writer.update(
+      actor,
+      RULE_KIND,
+      id,
+      update,
+      async (db, rule) => {
+        const orphans = findOrphanedExceptions(
+          rule,
+          await listExceptions(db, id),
+          await getEasterCalendar(db, rule.churchId),
+        );
+        if (orphans.length > 0 && !deleteOrphanedExceptions) {
+          throw new ApiError(
+            'orphaned_exceptions',
+            'Set deleteOrphanedExceptions to delete the exceptions in orphanedDates',
+            {
+              orphanedDates: orphans.map(orphan => orphan.date),
+            },
+          );
+        }
+        await deleteExceptions(
+          db,
+          orphans.map(orphan => orphan.id),
+        );
+      },
+    );
+  }
+
+  createException(
+    actor: Actor,
+    exception: ExceptionCreate,
+  ): Promise<StaffChurch> {
+    return this.writer.create(
+      actor,
+      EXCEPTION_KIND,
+      exception,
+      assertExceptionDate,
+    );
+  }
+
+  updateException(
+    actor: Actor,
+    id: string,
+    update: ExceptionUpdate,
+  ): Promise<StaffChurch> {
+    return this.writer.update(
+      actor,
+      EXCEPTION_KIND,
+      id,
+      update,
+      assertExceptionDate,
+    );
+  }
+}
+
+async function assertExceptionDate(
+  db: Database,
+  { id, ruleId, date }: Pick<ExceptionRow, 'id' | 'ruleId' | 'date'>,
+): Promise<void> {
+  const rule = await getRecord(db, rules, ruleId);
+  if (!ruleOccursOn(rule, date, await getEasterCalendar(db, rule.churchId))) {
+    throw createValidationError({ date: 'not_an_occurrence' });
+  }
+  const siblings = await listExceptions(db, ruleId);
+  if (siblings.some(sibling => sibling.date === date && sibling.id !== id)) {
+    throw new ApiError(
+      'exception_exists',
+      `Rule ${ruleId} already has an exception on ${date}`,
+    );
+  }
+}
