@@ -21,7 +21,7 @@ describe('the starter list', () => {
     ['sarba', 8],
     ['tyre', 8],
     // Below the goal of 8: see "Known gaps" in docs/data-sources.md.
-    ['zahle', 5],
+    ['zahle', 6],
     ['capuchins', 3],
     ['carmelites', 3],
     ['jesuits', 3],
