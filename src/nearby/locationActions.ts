@@ -49,15 +49,17 @@ export async function refreshLocation({
 
 /**
  * Shows the system dialog if necessary. The chosen area is cleared only when a
- * position in Lebanon can replace it.
+ * position in Lebanon can replace it, and not if the user picks one meanwhile.
  */
 export async function switchToDeviceLocation({
   location,
 }: LocationServices): Promise<LocationStatus> {
   updateSettings({ hasAnsweredLocationPrompt: true });
   useLocationStore.setState({ status: 'locating' });
+  const { areaOverride } = settingsStore.getValue();
   const status = storeResult(await location.requestPosition());
-  if (status === 'located') {
+  const hasPickedArea = settingsStore.getValue().areaOverride !== areaOverride;
+  if (status === 'located' && !hasPickedArea) {
     updateSettings({ areaOverride: null });
   }
   return status;

@@ -4,5 +4,4 @@ export const VISITOR_SIZE = {
   prayerCard: { minWidth: 156, maxWidth: 232 },
   largeTextPrayerCardWidth: 272,
   detailMap: 168,
-  contactTile: 56,
 } as const;

@@ -10,7 +10,7 @@ export function DefaultTypesChip(): ReactNode {
   const { t, formatEventType } = useScheduleText();
   const defaultTypes = useSetting('defaultTypes');
   const [isEditing, setIsEditing] = useState(false);
-  const types = defaultTypes
+  const types = EVENT_TYPES.filter(type => defaultTypes.includes(type))
     .map(formatEventType)
     .join(t('common.listSeparator'));
   return (

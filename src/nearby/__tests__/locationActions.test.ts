@@ -65,3 +65,10 @@ test('a failed switch keeps the area', async () => {
   await switchToDeviceLocation(standIns);
   expect(settingsStore.getValue().areaOverride).toEqual(ZAHLE);
 });
+
+test('an area picked during a switch is kept', async () => {
+  const pendingSwitch = switchToDeviceLocation(await launch());
+  updateSettings({ areaOverride: ZAHLE });
+  await pendingSwitch;
+  expect(settingsStore.getValue().areaOverride).toEqual(ZAHLE);
+});

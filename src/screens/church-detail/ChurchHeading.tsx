@@ -24,11 +24,13 @@ function formatAddress(
   language: Language,
   separator: string,
 ): string {
-  const town = getTownName(church, language);
-  const parts = church.addressText.includes(town)
-    ? [church.addressText]
-    : [church.addressText, town];
-  return parts.filter(Boolean).join(separator);
+  const { addressText, town, townAr } = church;
+  const namesTown = [town, townAr].some(
+    name => name && addressText.includes(name),
+  );
+  return [addressText, !namesTown && getTownName(church, language)]
+    .filter(Boolean)
+    .join(separator);
 }
 
 export function ChurchHeading({ entry }: { entry: ChurchEntry }): ReactNode {

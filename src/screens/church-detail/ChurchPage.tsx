@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ChurchEntry } from '../../catalogue/catalogue';
 import { LastUpdatedBanner } from '../../components/church/LastUpdatedBanner';
 import { Group, Row, Stack } from '../../components/ui';
+import { listContacts } from '../../contacts/contactUrls';
 import { createStyles } from '../../theme/createStyles';
 import { GUTTER, SIZE, SPACING } from '../../theme/tokens';
 import { VISITOR_SIZE } from '../../theme/visitorSizes';
@@ -43,7 +44,7 @@ export function ChurchPage({ entry }: { entry: ChurchEntry }): ReactNode {
           <Stack gap="md">
             <ChurchHeading entry={entry} />
             <Journey church={church} />
-            <ContactTiles church={church} />
+            <ContactTiles contacts={listContacts(church)} />
             <LastUpdatedBanner />
           </Stack>
           <Timetable entry={entry} />

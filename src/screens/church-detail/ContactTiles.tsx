@@ -5,15 +5,13 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Church } from '../../api/types';
 import { Banner, Icon, Stack, Text, Touchable } from '../../components/ui';
-import { listContacts, type Contact } from '../../contacts/contactUrls';
+import type { Contact } from '../../contacts/contactUrls';
 import { openFirstUrl } from '../../contacts/openFirstUrl';
 import { isolateLeftToRight } from '../../i18n/localizedText';
 import { useServices } from '../../platform/services';
 import { createStyles } from '../../theme/createStyles';
 import { RADIUS, SPACING } from '../../theme/tokens';
-import { VISITOR_SIZE } from '../../theme/visitorSizes';
 
 const GLYPHS = {
   phone: Phone,
@@ -22,12 +20,15 @@ const GLYPHS = {
   website: Globe,
 };
 
-export function ContactTiles({ church }: { church: Church }): ReactNode {
+/** Up to this many tiles are wide enough for the icon to sit beside the label. */
+export const MAX_WIDE_TILE_COUNT = 2;
+
+export function ContactTiles({ contacts }: { contacts: Contact[] }): ReactNode {
   const { t } = useTranslation();
   const { links } = useServices();
   const styles = useStyles();
   const [failedValue, setFailedValue] = useState<string | null>(null);
-  const contacts = listContacts(church);
+  const isWide = contacts.length <= MAX_WIDE_TILE_COUNT;
   if (contacts.length === 0) {
     return null;
   }
@@ -44,7 +45,7 @@ export function ContactTiles({ church }: { church: Church }): ReactNode {
             key={contact.kind}
             accessibilityHint={contact.value}
             onPress={() => openContact(contact)}
-            style={styles.tile}
+            style={[styles.tile, isWide && styles.wideTile]}
           >
             <Icon glyph={GLYPHS[contact.kind]} color="accent" />
             <Text variant="caption" weight="semibold" color="accent">
@@ -74,7 +75,6 @@ const useStyles = createStyles(({ colors, isLargeText }) => ({
   tile: {
     flexGrow: 1,
     flexBasis: isLargeText ? '40%' : 0,
-    minHeight: VISITOR_SIZE.contactTile,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xxs,
@@ -82,4 +82,5 @@ const useStyles = createStyles(({ colors, isLargeText }) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.accentBackground,
   },
+  wideTile: { flexDirection: 'row', gap: SPACING.sm },
 }));

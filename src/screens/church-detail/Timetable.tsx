@@ -13,7 +13,7 @@ import { hasUpcomingSchedule } from '../../schedule/upcomingSchedule';
 import { useScheduleText } from '../../schedule/useScheduleText';
 import { SPACING } from '../../theme/tokens';
 import { useNow } from '../../time/nowStore';
-import { ContactTiles } from './ContactTiles';
+import { ContactTiles, MAX_WIDE_TILE_COUNT } from './ContactTiles';
 
 const CONFIRMATION_VALID_DAYS = 365;
 
@@ -22,7 +22,8 @@ export function Timetable({ entry }: { entry: ChurchEntry }): ReactNode {
   const { church, denomination } = entry;
   const { t, formatFullDate } = useScheduleText();
   const now = useNow();
-  const hasContacts = listContacts(church).length > 0;
+  const contacts = listContacts(church).slice(0, MAX_WIDE_TILE_COUNT);
+  const hasContacts = contacts.length > 0;
 
   if (!hasUpcomingSchedule(toSchedule(church, denomination), now)) {
     return (
@@ -59,7 +60,7 @@ export function Timetable({ entry }: { entry: ChurchEntry }): ReactNode {
         church={church}
         denomination={denomination}
         feastContacts={
-          hasContacts ? <ContactTiles church={church} /> : undefined
+          hasContacts ? <ContactTiles contacts={contacts} /> : undefined
         }
       />
       {confirmation && !confirmation.isOutdated ? (

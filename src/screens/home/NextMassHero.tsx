@@ -73,7 +73,7 @@ function formatDetails(
       : t('home.hero.leaveNow'));
   const journey = travel.route
     ? t('home.hero.drive', {
-        duration: formatShortDuration(getDriveMinutes(travel.route), t),
+        duration: text.formatDuration(getDriveMinutes(travel.route)),
       })
     : formatLabelledDistance(travel, t);
   const feast = findUnconfirmedFeast(entry, occurrence);
