@@ -7,12 +7,15 @@ import { SPACING } from '../../theme/tokens';
 
 interface TimeColumnLayoutProps {
   time: ReactNode;
+  /** Aligns the time with the first line, in place of the middle. */
+  isTopAligned?: boolean;
   children: ReactNode;
 }
 
 /** Aligns a row's time with those of other rows. With large text, the time goes on top. */
 export function TimeColumnLayout({
   time,
+  isTopAligned = false,
   children,
 }: TimeColumnLayoutProps): ReactNode {
   const { fontScale, isLargeText } = useTheme();
@@ -29,7 +32,9 @@ export function TimeColumnLayout({
     ? SCHEDULE_SIZE.timeColumn24Hour
     : SCHEDULE_SIZE.timeColumn12Hour;
   return (
-    <View style={[styles.fill, styles.columns]}>
+    <View
+      style={[styles.fill, styles.columns, !isTopAligned && styles.centered]}
+    >
       <View style={{ minWidth: columnWidth * fontScale }}>{time}</View>
       <View style={styles.fill}>{children}</View>
     </View>
@@ -38,5 +43,6 @@ export function TimeColumnLayout({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  columns: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  columns: { flexDirection: 'row', gap: SPACING.sm },
+  centered: { alignItems: 'center' },
 });

@@ -1,6 +1,14 @@
 import type { ReactNode } from 'react';
-import { Screen } from '../../components/ui';
+import type { RootScreenProps } from '../../navigation/routes';
+import { ChurchGate } from './ChurchGate';
+import { RuleForm } from './rule-form/RuleForm';
 
-export function RuleFormScreen(): ReactNode {
-  return <Screen title="RuleForm">{null}</Screen>;
+export function RuleFormScreen({
+  route: { params },
+}: RootScreenProps<'RuleForm'>): ReactNode {
+  return (
+    <ChurchGate churchId={params.churchId}>
+      {edited => <RuleForm {...edited} ruleId={params.ruleId} />}
+    </ChurchGate>
+  );
 }

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { View } from 'react-native';
+import { Field, Text, Touchable } from '../../../components/ui';
+import { useScheduleText } from '../../../schedule/useScheduleText';
+import { createStyles } from '../../../theme/createStyles';
+import { RADIUS, SIZE, SPACING } from '../../../theme/tokens';
+import { ALL_WEEKDAYS } from '../rulePresets';
+import { formatWeekdays } from '../ruleWording';
+import type { RuleValues } from './ruleValues';
+
+/** Larger initials would not fit their circles; the hint names the days in full. */
+const INITIAL_MAX_SCALE = 1.4;
+
+export function WeekdaysField(): ReactNode {
+  const text = useScheduleText();
+  const styles = useStyles();
+  const { control } = useFormContext<RuleValues>();
+  const { field, fieldState } = useController({
+    control,
+    name: 'weekdays',
+    rules: {
+      validate: value =>
+        value.length > 0 || text.t('errors.fields.weekdays_required'),
+    },
+  });
+
+  function toggleWeekday(toggled: number): void {
+    field.onChange(
+      ALL_WEEKDAYS.filter(
+        weekday => field.value.includes(weekday) !== (weekday === toggled),
+      ),
+    );
+  }
+
+  return (
+    <Field
+      label={text.t('scheduleEditor.fields.weekdays')}
+      hint={formatWeekdays(field.value, text)}
+      error={fieldState.error?.message}
+    >
+      <View style={styles.toggles}>
+        {ALL_WEEKDAYS.map(weekday => {
+          const isChecked = field.value.includes(weekday);
+          return (
+            <Touchable
+              key={weekday}
+              role="checkbox"
+              aria-checked={isChecked}
+              aria-label={text.formatWeekday(weekday)}
+              onPress={() => toggleWeekday(weekday)}
+              style={[styles.toggle, isChecked && styles.checked]}
+            >
+              <Text
+                weight="semibold"
+                color={isChecked ? 'onAccent' : 'text'}
+                maxScale={INITIAL_MAX_SCALE}
+              >
+                {text.formatWeekdayInitial(weekday)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  // Seven 44 pt targets do not fit in one line at 320 pt, so they wrap.
+  toggles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  toggle: {
+    flexGrow: 1,
+    maxWidth: SIZE.row,
+    minHeight: SIZE.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    borderWidth: SIZE.border,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.surface,
+  },
+  checked: { borderColor: colors.accent, backgroundColor: colors.accent },
+}));
