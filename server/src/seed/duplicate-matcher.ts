@@ -19,6 +19,9 @@ export interface ComparableChurch extends ChurchNames, Coordinates {
 /** Two exact positions this close are one building, whatever its names. */
 const SAME_POSITION_RADIUS_M = 5;
 const SIMILAR_NAME_RADIUS_M = 50;
+/** A monastery is mapped at its gate, its church or the centre of its grounds. */
+const MONASTERY_RADIUS_M = 250;
+const MONASTERY_PATTERN = /monast|convent|couvent|^دير /i;
 /** The gazetteer names many positions after a quarter, not after their town. */
 const TOWN_CENTRE_RADIUS_M = 1000;
 /** Towns of the same name that are further apart are different towns. */
@@ -44,6 +47,13 @@ function areDenominationsCompatible(
   );
 }
 
+function getSimilarNameRadiusM(...churches: ChurchNames[]): number {
+  const isMonastery = churches
+    .flatMap(({ nameEn, nameAr }) => [nameEn ?? '', nameAr ?? ''])
+    .some(name => MONASTERY_PATTERN.test(name));
+  return isMonastery ? MONASTERY_RADIUS_M : SIMILAR_NAME_RADIUS_M;
+}
+
 function isSameChurch(
   first: ComparableChurch,
   second: ComparableChurch,
@@ -56,7 +66,7 @@ function isSameChurch(
     return true;
   }
   const isSameLocation = areBothExact(first, second)
-    ? distanceM <= SIMILAR_NAME_RADIUS_M
+    ? distanceM <= getSimilarNameRadiusM(first, second)
     : distanceM <= TOWN_CENTRE_RADIUS_M ||
       areNamesEquivalent(first.town, second.town);
   return (

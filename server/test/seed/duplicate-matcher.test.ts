@@ -42,6 +42,11 @@ describe('a known church with an exact position', () => {
     ],
     ['the same name 200 m away', createChurch(200), false],
     [
+      'a monastery of the same name 200 m away',
+      createChurch(200, { nameEn: 'Monastery of Saint Elias' }),
+      true,
+    ],
+    [
       'the same name 40 m away in another denomination',
       createChurch(40, { denominationCode: 'melkite' }),
       false,

@@ -20,8 +20,7 @@ describe('the starter list', () => {
     ['saida', 8],
     ['sarba', 8],
     ['tyre', 8],
-    // Below the goal of 8: see "Known gaps" in docs/data-sources.md.
-    ['zahle', 6],
+    ['zahle', 8],
     ['capuchins', 3],
     ['carmelites', 3],
     ['jesuits', 3],
