@@ -4,8 +4,9 @@ import type { Church } from '../../src/churches/churches.dto.js';
 /** Follows the sync protocol as a phone does. */
 export class CatalogueClient {
   readonly churches = new Map<string, Church>();
-  groupings: Catalogue['groupings'];
   cursor = '';
+  /** Compressed bytes of all the bodies received. */
+  receivedByteCount = 0;
 
   constructor(public url: string) {}
 
@@ -14,13 +15,15 @@ export class CatalogueClient {
     if (!response.ok) {
       throw new Error(`GET /catalogue answered ${response.status}`);
     }
+    this.receivedByteCount += Number(
+      response.headers.get('content-length') ?? NaN,
+    );
     const page = (await response.json()) as Catalogue;
     if (page.isSnapshot) {
       this.churches.clear();
     }
     page.churches.forEach(church => this.churches.set(church.id, church));
     page.removedChurchIds.forEach(id => this.churches.delete(id));
-    this.groupings = page.groupings ?? this.groupings;
     this.cursor = page.cursor;
     return page;
   }
