@@ -1,6 +1,6 @@
 /** Words that most church names contain. They do not tell two churches apart. */
 export const GENERIC_TERMS = [
-  'saint saints sainte saintes st sts ste san santa mar mart sourp surp مار مارت ماره قديس قديسه قديسين قديسان',
+  'saint saints sainte saintes st sts ste san santa mar mart sourp surp سانت مار مارت ماره قديس قديسه قديسين قديسان',
   'church churches eglise kanisa kaniset knise kniset كنيسه كنائس',
   'parish paroisse رعيه',
   'diocese eparchy archdiocese vicariate ابرشيه نيابه',
@@ -16,7 +16,7 @@ export const BUILDING_TERMS = [
 ];
 
 export const DEDICATION_TERMS = [
-  'lady dame saydet sayde saydeh saidet sayidat mary marie mariam virgin vierge سيده مريم عذراء',
+  'lady dame saydet sayde saydeh saidet sayidat sayedat sayedet seide mary marie mariam virgin vierge سيده مريم عذراء',
   'angels anges ملائكه',
   'annunciation annonciation bechara بشاره',
   'apostles apotres رسل رسولين',

@@ -32,6 +32,11 @@ export const scenarios: Scenario[] = [
     run: context => typeQuery(context, 'saint'),
   },
   {
+    name: 'order',
+    options: { screen },
+    run: ({ page }) => page.getByRole('button', { name: /Jesuits/ }).click(),
+  },
+  {
     name: 'default-types',
     options: { screen, settings: { defaultTypes: ['rosary', 'vespers'] } },
     run: context => typeQuery(context, 'sarba'),
@@ -43,7 +48,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'no-match-filtered',
-    options: { screen, settings: { defaultTypes: ['mass'] } },
+    options: { screen, settings: { defaultTypes: ['confession'] } },
     run: context => typeQuery(context, 'michael zouk'),
   },
   {

@@ -55,7 +55,7 @@ export function selectDistrictBoundaries(
 
 /** Even-odd rule: counts the segments that a ray to the east crosses. */
 export function containsPosition(
-  { lines }: DistrictBoundary,
+  { lines }: Pick<DistrictBoundary, 'lines'>,
   { lat, lon }: Coordinates,
 ): boolean {
   let isInside = false;

@@ -51,6 +51,29 @@ function listNames(tags: OsmTags): string[] {
     .filter(name => normalizeText(name) !== '');
 }
 
+/**
+ * Some sources append the district to tell namesakes apart: "Kafra Bint Jbeil".
+ * It is removed only where another name shows that the rest stands alone.
+ */
+function removeDistrictSuffixes(names: string[], district: District): string[] {
+  return names.map(name => {
+    const words = name.split(' ');
+    for (let wordCount = 1; wordCount < words.length; wordCount++) {
+      const stem = words.slice(0, wordCount).join(' ');
+      const suffix = words.slice(wordCount).join(' ');
+      if (
+        [district.name, district.nameAr].some(districtName =>
+          areNamesEquivalent(suffix, districtName),
+        ) &&
+        names.some(other => areNamesEquivalent(stem, other))
+      ) {
+        return stem;
+      }
+    }
+    return name;
+  });
+}
+
 /** Keeps only the names that the matcher cannot derive from `mainNames`. */
 function selectAliases(names: string[], mainNames: string[]): string[] {
   const aliases: string[] = [];
@@ -109,9 +132,11 @@ export function toSettlements(
 ): Place[] {
   const places = getBuiltInPlaces().filter(({ kind }) => kind !== 'district');
   for (const node of nodes) {
-    const names = listNames(node.tags);
     const district = findDistrict(node, boundaries);
-    if (names.length === 0 || !district) {
+    const names = district
+      ? removeDistrictSuffixes(listNames(node.tags), district)
+      : [];
+    if (!district || names.length === 0) {
       continue;
     }
     const name =

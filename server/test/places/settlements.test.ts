@@ -98,6 +98,18 @@ describe('toSettlements', () => {
     ]);
   });
 
+  it('removes the district from a name that also occurs without it', () => {
+    const node = createNode({ 'name:en': 'Hazerta Zahle', 'name:ar': 'حزرتا' });
+
+    expect(toSettlements([node], [])).toMatchObject([{ name: 'Hazerta' }]);
+  });
+
+  it('keeps a district that is part of the name', () => {
+    expect(
+      toSettlements([createNode({ name: 'Mazraat Zahle' })], []),
+    ).toMatchObject([{ name: 'Mazraat Zahle' }]);
+  });
+
   it('keeps only the aliases that are different names', () => {
     const node = createNode({
       name: 'Hazerta',

@@ -3,7 +3,6 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, Row, type IconGlyph } from '../../components/ui';
-import { joinDetails } from '../../i18n/localizedText';
 import { useLanguage } from '../../i18n/useLanguage';
 import { getPlaceName, getPlaceRegion } from '../../places/placeNames';
 
@@ -22,11 +21,12 @@ export function PlaceRow({
 }: PlaceRowProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const name = getPlaceName(place, language);
-  const region = joinDetails([
-    place.kind === 'district' && t('area.district'),
-    getPlaceRegion(place, language),
-  ]);
+  const placeName = getPlaceName(place, language);
+  const name =
+    place.kind === 'district'
+      ? t('area.district', { name: placeName })
+      : placeName;
+  const region = getPlaceRegion(place, language);
   const labelParts = [name, region, isCurrent && t('area.current')];
   return (
     <Row

@@ -1,4 +1,4 @@
-import { getBuiltInPlaces, type Place } from '@naqous/domain';
+import { getBuiltInPlaces, splitWords, type Place } from '@naqous/domain';
 import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +21,11 @@ export function SuggestedPlaces({
   const currentPlace = recentPlaces.find(
     ({ lat, lon }) => lat === area?.lat && lon === area.lon,
   );
-  const mainTowns = getBuiltInPlaces().filter(({ kind }) => kind === 'city');
+  const getSortKey = (town: Place) =>
+    splitWords(getPlaceName(town, language)).join(' ');
+  const mainTowns = getBuiltInPlaces()
+    .filter(({ kind }) => kind === 'city')
+    .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
 
   return (
     <>

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group, Row } from '../../components/ui';
+import { useTheme } from '../../theme/theme';
 
 const COLLAPSED_ROW_COUNT = 3;
 
@@ -23,6 +24,7 @@ export function BrowseSection({
   onSelect,
 }: BrowseSectionProps): ReactNode {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
   if (items.length === 0) {
     return null;
@@ -39,7 +41,11 @@ export function BrowseSection({
           key={item.id}
           title={item.title}
           subtitle={item.subtitle}
-          value={String(item.churchCount)}
+          value={
+            isLargeText
+              ? t('search.churchCount', { count: item.churchCount })
+              : String(item.churchCount)
+          }
           aria-label={[
             item.title,
             item.subtitle,

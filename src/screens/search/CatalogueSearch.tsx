@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import type { LocalCatalogue } from '../../catalogue/catalogue';
 import { sortChurchesByName } from '../../catalogue/sortChurchesByName';
 import { Button, Screen, SearchField } from '../../components/ui';
@@ -12,9 +12,12 @@ import {
   sortChurchesByDistance,
 } from '../../search/searchChurches';
 import { useBackgroundIndexing } from '../../search/useBackgroundIndexing';
+import { useTheme } from '../../theme/theme';
+import { SPACING } from '../../theme/tokens';
 import { useNow } from '../../time/nowStore';
 import { BrowseList } from './BrowseList';
 import { FilterBar } from './FilterBar';
+import { describeFilters } from './filterLabels';
 import { ResultList } from './ResultList';
 import { useFilterOptions } from './useFilterOptions';
 import { useSearchFilters } from './useSearchFilters';
@@ -26,6 +29,7 @@ export function CatalogueSearch({
 }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { isLargeText } = useTheme();
   const now = useNow();
   const referencePoint = useReferencePoint();
   const [typedQuery, setTypedQuery] = useState('');
@@ -61,6 +65,7 @@ export function CatalogueSearch({
         isSearching && (
           <Button
             variant="plain"
+            style={styles.reset}
             label={t('search.reset')}
             onPress={resetSearch}
           />
@@ -69,7 +74,9 @@ export function CatalogueSearch({
       toolbar={
         <>
           <SearchField
-            placeholder={t('search.placeholder')}
+            placeholder={t(
+              isLargeText ? 'search.shortPlaceholder' : 'search.placeholder',
+            )}
             value={typedQuery}
             onChangeText={setTypedQuery}
             onSubmitEditing={Keyboard.dismiss}
@@ -87,6 +94,7 @@ export function CatalogueSearch({
           // A new search starts at the top of its first page.
           key={JSON.stringify([query, filters])}
           request={{ catalogue, orderedChurches, query, filters, now }}
+          filterSummary={describeFilters(filters, filterOptions)}
           referencePoint={referencePoint}
           onChangeFilters={updateFilters}
           onReset={resetSearch}
@@ -97,3 +105,8 @@ export function CatalogueSearch({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Cancels the button's padding, so that the header keeps its height when it appears.
+  reset: { marginVertical: -SPACING.sm, marginEnd: -SPACING.lg },
+});

@@ -8,6 +8,7 @@ import {
   MultiChoiceSheet,
   type Choice,
 } from '../../components/ui';
+import { getSelectedLabels } from './filterLabels';
 
 interface FilterProps<Value> {
   title: string;
@@ -41,15 +42,6 @@ function ChipButton({
       }}
     />
   );
-}
-
-function getSelectedLabels<Value>(
-  options: Choice<Value>[],
-  values: readonly (Value | null)[],
-): string[] {
-  return options
-    .filter(option => values.includes(option.value))
-    .map(option => option.label);
 }
 
 interface FilterChipProps<Value> extends FilterProps<Value> {

@@ -26,6 +26,7 @@ import { useSearchPage } from './useSearchPage';
 
 interface ResultListProps {
   request: Omit<SearchRequest, 'limit'>;
+  filterSummary: string;
   referencePoint: ReferencePoint | null;
   onChangeFilters(changes: Partial<SearchFilters>): void;
   onReset(): void;
@@ -33,6 +34,7 @@ interface ResultListProps {
 
 export function ResultList({
   request,
+  filterSummary,
   referencePoint,
   onChangeFilters,
   onReset,
@@ -79,9 +81,7 @@ export function ResultList({
     <EmptyState
       icon={SearchX}
       title={t('search.empty.title')}
-      message={
-        hasFilters(request.filters) ? undefined : t('search.empty.spellingHint')
-      }
+      message={filterSummary || t('search.empty.spellingHint')}
       action={
         hasFilters(request.filters)
           ? {
@@ -106,7 +106,11 @@ export function ResultList({
         <>
           <LastUpdatedBanner style={styles.banner} />
           {results.length > 0 && (
-            <ResultsHeader page={page} referencePoint={referencePoint} />
+            <ResultsHeader
+              page={page}
+              filterSummary={filterSummary}
+              referencePoint={referencePoint}
+            />
           )}
         </>
       }

@@ -10,11 +10,13 @@ import { SPACING } from '../../theme/tokens';
 
 interface ResultsHeaderProps {
   page: SearchPage;
+  filterSummary: string;
   referencePoint: ReferencePoint | null;
 }
 
 export function ResultsHeader({
   page,
+  filterSummary,
   referencePoint,
 }: ResultsHeaderProps): ReactNode {
   const { t } = useTranslation();
@@ -34,6 +36,11 @@ export function ResultsHeader({
 
   return (
     <View style={styles.header}>
+      {filterSummary ? (
+        <Text weight="semibold" style={styles.summary}>
+          {filterSummary}
+        </Text>
+      ) : null}
       <SectionTitle aria-live="polite">
         {page.totalCount === null
           ? t('search.moreThanCount', { total: page.results.length })
@@ -47,6 +54,7 @@ export function ResultsHeader({
 }
 
 const styles = StyleSheet.create({
+  summary: { width: '100%' },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

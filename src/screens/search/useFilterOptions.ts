@@ -42,7 +42,7 @@ export function useFilterOptions(
       date: listWindowDates(now).map(date => ({
         value: date,
         label: text.formatDay(date, now),
-        description: text.formatShortDate(date),
+        description: text.formatDate(date),
       })),
       eventTypes: EVENT_TYPES.map(type => ({
         value: type,
