@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { AdminScreen } from '../screens/admin/AdminScreen';
 import { AdminChangesScreen } from '../screens/admin/AdminChangesScreen';
 import { AdminDenominationsScreen } from '../screens/admin/AdminDenominationsScreen';
+import { AdminGate } from '../screens/admin/AdminGate';
 import { AdminGroupingsScreen } from '../screens/admin/AdminGroupingsScreen';
 import { AdminRecordsScreen } from '../screens/admin/AdminRecordsScreen';
 import { AdminStaffScreen } from '../screens/admin/AdminStaffScreen';
@@ -38,6 +39,18 @@ function renderStaffLayout({
   return <StaffGate>{children}</StaffGate>;
 }
 
+function renderAdminLayout({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <StaffGate>
+      <AdminGate>{children}</AdminGate>
+    </StaffGate>
+  );
+}
+
 export function RootNavigator(): ReactNode {
   const { isMotionReduced } = useTheme();
   useStaffCacheLifecycle();
@@ -66,6 +79,8 @@ export function RootNavigator(): ReactNode {
         <Root.Screen name="Inbox" component={InboxScreen} />
         <Root.Screen name="Spreadsheet" component={SpreadsheetScreen} />
         <Root.Screen name="BulkActions" component={BulkActionsScreen} />
+      </Root.Group>
+      <Root.Group screenLayout={renderAdminLayout}>
         <Root.Screen name="Admin" component={AdminScreen} />
         <Root.Screen name="AdminStaff" component={AdminStaffScreen} />
         <Root.Screen name="AdminGroupings" component={AdminGroupingsScreen} />

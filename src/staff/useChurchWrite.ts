@@ -17,7 +17,7 @@ export function useChurchWrite<Variables>(
     onSuccess: church =>
       queryClient.setQueryData(
         [...STAFF_QUERY_KEY, ...getChurchQueryKey(church.id)],
-        church,
+        (cached: StaffChurch | undefined) => cached && church,
       ),
   });
 }

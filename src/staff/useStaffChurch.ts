@@ -5,14 +5,18 @@ import { useServices } from '../platform/services';
 import { getChurchQueryKey } from './queryKeys';
 import { useStaffQuery } from './useStaffQuery';
 
+/** Cached only while a screen shows it, so that no form opens on an old copy. */
 export function useStaffChurch(
   churchId: string,
 ): UseQueryResult<StaffChurch, ApiError> {
   const { api } = useServices();
-  return useStaffQuery(getChurchQueryKey(churchId), signal =>
-    api.GET('/staff/churches/{id}', {
-      params: { path: { id: churchId } },
-      signal,
-    }),
+  return useStaffQuery(
+    getChurchQueryKey(churchId),
+    signal =>
+      api.GET('/staff/churches/{id}', {
+        params: { path: { id: churchId } },
+        signal,
+      }),
+    { gcTime: 0 },
   );
 }

@@ -15,7 +15,7 @@ import { STAFF_QUERY_KEY } from './queryKeys';
 export function useStaffQuery<Data>(
   key: readonly unknown[],
   sendRequest: (signal: AbortSignal) => Promise<ApiReply<Data>>,
-  { enabled = true }: { enabled?: boolean } = {},
+  { enabled = true, ...options }: { enabled?: boolean; gcTime?: number } = {},
 ): UseQueryResult<Data, ApiError> {
   const isSignedIn = useIsSignedIn();
   return useQuery<Data, ApiError>({
@@ -23,5 +23,6 @@ export function useStaffQuery<Data>(
     queryFn: () => callApi(sendRequest),
     enabled: enabled && isSignedIn,
     placeholderData: keepPreviousData,
+    ...options,
   });
 }

@@ -1,14 +1,8 @@
-import {
-  useMutation,
-  useQueryClient,
-  type UseMutationResult,
-} from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useRef } from 'react';
 import type { ApiError, ApiErrorCode } from '../api/ApiError';
 import { callApi, type ApiReply } from '../api/callApi';
-import { syncCatalogue } from '../catalogue/syncCatalogue';
-import { useServices } from '../platform/services';
-import { STAFF_QUERY_KEY } from './queryKeys';
+import { useStaffRefresh } from './useStaffRefresh';
 
 /** Refusals which prove that the phone's copy of a record is out of date. */
 const STALE_DATA_CODES: ApiErrorCode[] = [
@@ -39,16 +33,8 @@ export function useStaffWrite<Variables, Data>(
   ) => Promise<ApiReply<Data>>,
   { timeoutMs, onSuccess }: StaffWriteOptions<Data> = {},
 ): UseMutationResult<Data, ApiError, Variables> {
-  const services = useServices();
-  const queryClient = useQueryClient();
+  const refreshData = useStaffRefresh();
   const runningWrite = useRef<Promise<Data> | null>(null);
-
-  function refreshData(): Promise<unknown> {
-    return Promise.all([
-      queryClient.invalidateQueries({ queryKey: STAFF_QUERY_KEY }),
-      syncCatalogue(services),
-    ]);
-  }
 
   const mutation = useMutation<Data, ApiError, Variables>({
     mutationFn: variables =>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useIsSignedIn } from '../../auth/authStore';
 import { useIsOnline } from '../../connectivity/connectivityStore';
 import type { WriteState } from '../../staff/useStaffWrite';
 import { Dialog } from '../ui';
@@ -17,13 +18,16 @@ interface ConfirmWriteDialogProps {
 
 /** Confirms a destructive write, and stays open to explain its failure. */
 export function ConfirmWriteDialog({
+  isVisible,
   write,
   children,
   ...dialogProps
 }: ConfirmWriteDialogProps): ReactNode {
   const isOnline = useIsOnline();
+  const isSignedIn = useIsSignedIn();
   return (
     <Dialog
+      isVisible={isVisible && isSignedIn}
       isDestructive
       isBusy={write.isPending}
       isConfirmDisabled={!isOnline}

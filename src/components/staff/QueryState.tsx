@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -11,7 +10,7 @@ import { describeError } from '../../api/describeError';
 import { EmptyState, LIST_CONTENT_STYLE, Skeleton } from '../ui';
 
 interface QueryStateProps<Data> {
-  query: UseQueryResult<Data, ApiError>;
+  query: { data: Data | undefined; error: ApiError | null; refetch(): unknown };
   /** Gives the skeleton and errors the page's gutters, where the screen has none. */
   isInset?: boolean;
   children(data: Data): ReactNode;

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/ApiError';
 import { describeError } from '../../api/describeError';
+import { useIsSignedIn } from '../../auth/authStore';
 import { syncCatalogue } from '../../catalogue/syncCatalogue';
 import { useIsOnline } from '../../connectivity/connectivityStore';
 import { useServices } from '../../platform/services';
@@ -22,6 +23,7 @@ export function WriteNotice({
   const { t } = useTranslation();
   const services = useServices();
   const isOnline = useIsOnline();
+  const isSignedIn = useIsSignedIn();
 
   if (!isOnline) {
     return (
@@ -50,8 +52,7 @@ export function WriteNotice({
       />
     );
   }
-  // Staff screens show only while signed in, so the user has signed in again since.
-  if (hasErrorCode(error, 'unauthenticated')) {
+  if (isSignedIn && hasErrorCode(error, 'unauthenticated')) {
     return <Banner message={t('staff.notSavedYet')} />;
   }
   return error ? (

@@ -1,6 +1,57 @@
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { Screen } from '../../components/ui';
+import { useTranslation } from 'react-i18next';
+import type { StaffChurchSummary } from '../../api/types';
+import { ChurchFilterBar } from '../../components/staff/ChurchFilterBar';
+import { QueryState } from '../../components/staff/QueryState';
+import { WriteNotice } from '../../components/staff/WriteNotice';
+import { Button, Screen } from '../../components/ui';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useChurchFilter } from '../../staff/useChurchFilter';
+import { useGroupings } from '../../staff/useGroupings';
+import { useStaffChurches } from '../../staff/useStaffChurches';
+import { DashboardList } from './DashboardList';
 
-export function DashboardScreen(): ReactNode {
-  return <Screen title="Dashboard">{null}</Screen>;
+const NO_CHURCHES: StaffChurchSummary[] = [];
+
+export function DashboardScreen({
+  navigation,
+}: RootScreenProps<'Dashboard'>): ReactNode {
+  const { t } = useTranslation();
+  const query = useStaffChurches();
+  const churches = query.data ?? NO_CHURCHES;
+  const filter = useChurchFilter(churches);
+  const canAddChurch = useGroupings().inScope.length > 0;
+  const hasChurches = churches.length > 0;
+
+  return (
+    <Screen
+      title={t('staff.dashboard.title')}
+      subtitle={
+        hasChurches
+          ? t('staff.churchCount', { count: filter.churches.length })
+          : undefined
+      }
+      isScrollable={false}
+      toolbar={hasChurches && <ChurchFilterBar filter={filter} />}
+      footer={
+        query.data && (
+          <>
+            <WriteNotice />
+            {canAddChurch && (
+              <Button
+                icon={Plus}
+                label={t('staff.dashboard.addChurch')}
+                onPress={() => navigation.navigate('ChurchForm', {})}
+              />
+            )}
+          </>
+        )
+      }
+    >
+      <QueryState query={query} isInset>
+        {() => <DashboardList allChurches={churches} filter={filter} />}
+      </QueryState>
+    </Screen>
+  );
 }

@@ -1,0 +1,61 @@
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ChoiceField } from '../../components/staff/ChoiceField';
+import { GroupingField } from '../../components/staff/GroupingField';
+import { Stack } from '../../components/ui';
+import { listDistinctFacets } from '../../staff/churchFacets';
+import { useGroupings } from '../../staff/useGroupings';
+import type { ChurchFieldsProps } from './churchValues';
+
+/** A church takes its grouping's denomination, so that field only narrows the groupings. */
+export function AffiliationFields({ form }: ChurchFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const { inScope, byId } = useGroupings();
+  const { field, fieldState } = useController({
+    control: form.control,
+    name: 'groupingId',
+    rules: { required: t('staff.form.groupingRequired') },
+  });
+  const [chosenDenominationId, setChosenDenominationId] = useState<
+    string | null
+  >(null);
+  const denominationId =
+    byId.get(field.value)?.denomination.id ?? chosenDenominationId;
+
+  function listGroupings(id: string | null): typeof inScope {
+    return inScope.filter(
+      option => id === null || option.denomination.id === id,
+    );
+  }
+
+  function chooseDenomination(id: string): void {
+    setChosenDenominationId(id);
+    if (id !== denominationId) {
+      const options = listGroupings(id);
+      field.onChange(options.length === 1 ? options[0].grouping.id : '');
+    }
+  }
+
+  return (
+    <Stack gap="md">
+      <ChoiceField
+        label={t('staff.denomination')}
+        options={listDistinctFacets(
+          inScope.map(option => ({
+            value: option.denomination.id,
+            label: option.denominationName,
+          })),
+        )}
+        value={denominationId}
+        onChange={chooseDenomination}
+      />
+      <GroupingField
+        options={listGroupings(denominationId)}
+        value={field.value || null}
+        error={fieldState.error?.message}
+        onChange={field.onChange}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,170 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useState, type ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { createUuid } from '../../api/createUuid';
+import type { StaffChurch } from '../../api/types';
+import { getName } from '../../catalogue/names';
+import { SaveBar } from '../../components/staff/SaveBar';
+import {
+  Banner,
+  DiscardGuard,
+  Group,
+  Row,
+  Screen,
+  showToast,
+  SwitchRow,
+} from '../../components/ui';
+import { useLanguage } from '../../i18n/useLanguage';
+import { useServices } from '../../platform/services';
+import { showFieldErrors } from '../../staff/showFieldErrors';
+import { useBaseVersion } from '../../staff/useBaseVersion';
+import { useChurchWrite } from '../../staff/useChurchWrite';
+import { useGroupings } from '../../staff/useGroupings';
+import { AddressFields } from './AddressFields';
+import { AffiliationFields } from './AffiliationFields';
+import {
+  toChurchFields,
+  toChurchValues,
+  type ChurchFields,
+} from './churchValues';
+import { ContactFields } from './ContactFields';
+import { DeleteChurchButton } from './DeleteChurchButton';
+import { DuplicateWarning } from './DuplicateWarning';
+import { NameFields } from './NameFields';
+import { PositionFields } from './PositionFields';
+
+/** Without `church`, the form creates one and goes on to its schedule. */
+export function ChurchForm({ church }: { church?: StaffChurch }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const { api } = useServices();
+  const { inScope } = useGroupings();
+  // One id for all attempts, so that a retry after a timeout creates no duplicate.
+  const [id] = useState(() => church?.id ?? createUuid());
+  const [isFinished, setIsFinished] = useState(false);
+  const onlyGroupingId =
+    inScope.length === 1 ? inScope[0].grouping.id : undefined;
+  const form = useForm({
+    defaultValues: toChurchValues(church ?? { groupingId: onlyGroupingId }),
+  });
+  const { isDirty, errors } = form.formState;
+
+  const write = useChurchWrite(
+    ({ version, ...fields }: ChurchFields & { version?: number }, signal) =>
+      version === undefined
+        ? api.POST('/churches', { body: { ...fields, id }, signal })
+        : api.PUT('/churches/{id}', {
+            params: { path: { id } },
+            body: { ...fields, version },
+            signal,
+          }),
+  );
+  const version = useBaseVersion(church?.version, write.error);
+
+  function finish(message: string): void {
+    showToast(message);
+    setIsFinished(true);
+  }
+
+  const saveChurch = form.handleSubmit(values =>
+    write.mutate(
+      { ...toChurchFields(values), version },
+      {
+        onSuccess: () =>
+          finish(t(church ? 'staff.saved' : 'staff.form.created')),
+        onError: error => showFieldErrors(form, error, t),
+      },
+    ),
+  );
+
+  function loadLatest(): void {
+    form.reset(toChurchValues(church ?? {}));
+    write.reset();
+  }
+
+  function leaveForm(): void {
+    navigation.dispatch(
+      church
+        ? StackActions.pop()
+        : StackActions.replace('ScheduleEditor', { churchId: id }),
+    );
+  }
+
+  return (
+    <Screen
+      title={t(church ? 'staff.form.editTitle' : 'staff.form.newTitle')}
+      subtitle={church && getName(church, language)}
+      footer={
+        <>
+          {Object.keys(errors).length > 0 && !write.error && (
+            <Banner
+              tone="danger"
+              message={t('errors.codes.validation_failed')}
+            />
+          )}
+          <SaveBar
+            write={write}
+            onSave={saveChurch}
+            onLoadLatest={church && loadLatest}
+          />
+        </>
+      }
+    >
+      {church?.hidden && (
+        <Banner
+          icon={EyeOff}
+          title={t('staff.form.hiddenTitle')}
+          message={t('staff.form.hiddenMessage')}
+        />
+      )}
+      <NameFields form={form} />
+      <AffiliationFields form={form} />
+      <PositionFields form={form} />
+      <DuplicateWarning form={form} churchId={id} />
+      <AddressFields form={form} />
+      <ContactFields form={form} />
+      <Group>
+        <Controller
+          control={form.control}
+          name="published"
+          render={({ field }) => (
+            <SwitchRow
+              title={t('staff.form.published')}
+              subtitle={t(
+                field.value
+                  ? 'staff.form.publishedHint'
+                  : 'staff.form.draftHint',
+              )}
+              isOn={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        {church && (
+          <Row
+            icon={CalendarDays}
+            title={t('staff.openSchedule')}
+            onPress={() =>
+              navigation.navigate('ScheduleEditor', { churchId: id })
+            }
+          />
+        )}
+      </Group>
+      {church && (
+        <DeleteChurchButton
+          church={church}
+          onDeleted={() => finish(t('staff.deleted'))}
+        />
+      )}
+      <DiscardGuard
+        isDirty={isDirty}
+        isFinished={isFinished}
+        onFinish={leaveForm}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { StaffChurchSummary } from '../../api/types';
+import { getName, getTownName } from '../../catalogue/names';
+import { ChurchBadges } from '../../components/staff/ChurchBadges';
+import { IconButton, Row } from '../../components/ui';
+import { useLanguage } from '../../i18n/useLanguage';
+import { SPACING } from '../../theme/tokens';
+
+/** The row opens the times, which change most often; the pencil opens the details. */
+export const DashboardChurchRow = memo(function DashboardChurchRow({
+  church,
+}: {
+  church: StaffChurchSummary;
+}): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const name = getName(church, language);
+  const params = { churchId: church.id };
+  return (
+    <View style={styles.row}>
+      <View style={styles.main}>
+        <Row
+          title={name}
+          subtitle={getTownName(church, language)}
+          trailing={null}
+          onPress={() => navigation.navigate('ScheduleEditor', params)}
+        >
+          <ChurchBadges church={church} />
+        </Row>
+      </View>
+      <IconButton
+        glyph={Pencil}
+        color="accent"
+        label={t('staff.dashboard.editChurch', { name })}
+        onPress={() => navigation.navigate('ChurchForm', params)}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingEnd: SPACING.sm },
+  main: { flex: 1 },
+});
