@@ -2,6 +2,7 @@ import 'reflect-metadata';
 import { Command } from 'commander';
 import { createImportChurchesCommand } from './church-import/import-churches.command.js';
 import { createCreateAdminCommand } from './auth/create-admin.command.js';
+import { isDatabaseUnavailable } from './database/database-errors.js';
 import { createMigrateCommand } from './database/migrate.command.js';
 import { describeError } from './errors/describe-error.js';
 import { createBuildGazetteerCommand } from './places/build-gazetteer.command.js';
@@ -26,6 +27,9 @@ const program = new Command('naqous')
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(describeError(error));
+  const prefix = isDatabaseUnavailable(error)
+    ? 'The database at DATABASE_URL is unavailable: '
+    : '';
+  console.error(prefix + describeError(error));
   process.exitCode = 1;
 }

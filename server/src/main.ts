@@ -2,9 +2,16 @@ import 'reflect-metadata';
 import { AppModule } from './app.module.js';
 import { describeError } from './errors/describe-error.js';
 import { createApp } from './http/create-app.js';
-import { Settings } from './settings/settings.js';
+import { authSettingsSchema } from './settings/auth-settings.js';
+import { parseEnvironment } from './settings/parse-environment.js';
+import { Settings, settingsSchema } from './settings/settings.js';
 
 try {
+  // Checked together, so that one message names every missing variable.
+  parseEnvironment(
+    settingsSchema.extend(authSettingsSchema.shape),
+    process.env,
+  );
   const settings = new Settings(process.env);
   const app = await createApp(AppModule.register(process.env), settings);
   app.enableShutdownHooks(['SIGTERM', 'SIGINT']);

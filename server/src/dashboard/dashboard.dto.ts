@@ -1,3 +1,4 @@
+import { FEAST_CODES } from '@naqous/domain';
 import { z } from 'zod';
 import {
   churchIdentitySchema,
@@ -56,6 +57,10 @@ export const feastGapsQuerySchema = z.object({
 export type FeastGapsQuery = z.infer<typeof feastGapsQuerySchema>;
 
 export const feastGapSchema = z
-  .object({ date: dateField, feast: z.string(), churchIds: z.array(uuidField) })
+  .object({
+    date: dateField,
+    feast: z.enum(FEAST_CODES),
+    churchIds: z.array(uuidField),
+  })
   .meta({ id: 'FeastGap' });
 export type FeastGap = z.infer<typeof feastGapSchema>;

@@ -18,13 +18,17 @@ export class ApiErrorFilter implements ExceptionFilter {
   private readonly logger = new Logger(ApiErrorFilter.name);
 
   catch(error: unknown, host: ArgumentsHost): void {
+    this.sendError(error, host.switchToHttp().getResponse<FastifyReply>());
+  }
+
+  /** Also serves Fastify's router, whose errors never reach a Nest filter. */
+  sendError(error: unknown, reply: FastifyReply): void {
     const { code, message, details } = toApiError(error);
     if (code === 'internal_error') {
       this.logger.error(describeError(error), getStackFrames(error));
     } else if (code === 'service_unavailable') {
       this.logger.warn(describeError(error));
     }
-    const reply = host.switchToHttp().getResponse<FastifyReply>();
     if (details.retryAfterS !== undefined) {
       reply.header('retry-after', details.retryAfterS);
     }
@@ -51,7 +55,7 @@ function toApiError(error: unknown): ApiError {
   if (status !== null && status < HttpStatus.INTERNAL_SERVER_ERROR) {
     return new ApiError(
       'malformed_request',
-      'The request is not valid JSON of a supported content type',
+      'The URL, content type or JSON syntax is not valid',
     );
   }
   if (isDatabaseUnavailable(error)) {

@@ -13,6 +13,7 @@ import { ApiErrorFilter } from '../errors/api-error.filter.js';
 import type { Settings } from '../settings/settings.js';
 import { createValidationPipe } from '../validation/validation.pipe.js';
 import { registerBodyLimits } from './body-limit.js';
+import { registerDraining } from './draining.js';
 import { registerRequestLog } from './request-log.js';
 
 /** A route that takes more declares its own limit with `@BodyLimit`. */
@@ -27,12 +28,16 @@ export async function createApp(
     logLevels: [settings.logLevel],
   }),
 ): Promise<NestFastifyApplication> {
+  const errorFilter = new ApiErrorFilter();
   const adapter = new FastifyAdapter({
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: (error, _request, reply) =>
+      errorFilter.sendError(error, reply),
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
   });
   registerBodyLimits(adapter.getInstance());
+  registerDraining(adapter.getInstance());
   registerRequestLog(adapter.getInstance());
   const app = await NestFactory.create<NestFastifyApplication>(
     rootModule,
@@ -53,6 +58,6 @@ export async function createApp(
     globalDecompression: false,
   });
   app.useGlobalPipes(createValidationPipe());
-  app.useGlobalFilters(new ApiErrorFilter());
+  app.useGlobalFilters(errorFilter);
   return app;
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { type Environment, parseEnvironment } from './parse-environment.js';
 
-const environmentSchema = z.object({
+export const authSettingsSchema = z.object({
   AUTH_SECRET: z.string().min(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
@@ -14,7 +14,7 @@ export class AuthSettings {
   readonly mailFrom: string;
 
   constructor(environment: Environment) {
-    const values = parseEnvironment(environmentSchema, environment);
+    const values = parseEnvironment(authSettingsSchema, environment);
     this.authSecret = values.AUTH_SECRET;
     this.smtpUrl = values.SMTP_URL;
     this.mailFrom = values.MAIL_FROM;

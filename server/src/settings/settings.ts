@@ -7,19 +7,30 @@ export const DEFAULT_GEODATA_DIRECTORY = fileURLToPath(
 );
 
 const countSchema = z.coerce.number().int().min(1);
-const listSchema = z
+const proxySchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'expected IP addresses or CIDR ranges',
+);
+const originSchema = z
   .string()
-  .transform(text => text.split(',').map(item => item.trim()))
-  .default([]);
+  .regex(/^https?:\/\/[^/]+$/, 'expected origins with no path');
 
-const environmentSchema = z.object({
+function createListSchema(itemSchema: z.ZodType<string, string>) {
+  return z
+    .string()
+    .transform(text => text.split(',').map(item => item.trim()))
+    .pipe(z.array(itemSchema))
+    .default([]);
+}
+
+export const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected postgres://'),
   DATABASE_POOL_SIZE: countSchema.default(10),
   DATABASE_TIMEOUT_MS: countSchema.default(30_000),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  TRUSTED_PROXIES: listSchema,
-  CORS_ORIGINS: listSchema,
+  TRUSTED_PROXIES: createListSchema(proxySchema),
+  CORS_ORIGINS: createListSchema(originSchema),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(0).default(3000),
   SIGN_IN_RATE_LIMIT_PER_HOUR: countSchema.default(600),
   REPORT_RATE_LIMIT_PER_HOUR: countSchema.default(20),
@@ -49,7 +60,7 @@ export class Settings {
   readonly trafficFeedToken: string | null;
 
   constructor(environment: Environment) {
-    const values = parseEnvironment(environmentSchema, environment);
+    const values = parseEnvironment(settingsSchema, environment);
     this.databaseUrl = values.DATABASE_URL;
     this.databasePoolSize = values.DATABASE_POOL_SIZE;
     this.databaseTimeoutMs = values.DATABASE_TIMEOUT_MS;
