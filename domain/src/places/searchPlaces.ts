@@ -88,15 +88,16 @@ function rankPlaces(places: readonly Place[], query: string): RankedPlace[] {
   );
 }
 
-/** Finds the place in an address ("Main Street, Sarba") or before its district ("Blat Jbeil"). */
+/** Finds the place in an address ("Main Street, Sarba") or beside one extra word ("Blat Jbeil"). */
 function rankQueryParts(
   places: readonly Place[],
   query: string,
 ): RankedPlace[] {
-  const withoutLastWord = splitWords(query).slice(0, -1).join(' ');
+  const words = splitWords(query);
   const parts = [
     ...query.split(/[,،]/, MAX_ADDRESS_PART_COUNT),
-    withoutLastWord,
+    words.slice(0, -1).join(' '),
+    words.slice(1).join(' '),
   ];
   for (const part of parts.filter(candidate => candidate !== query)) {
     const ranked = rankPlaces(places, part).filter(isSameName);

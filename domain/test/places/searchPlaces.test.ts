@@ -95,6 +95,10 @@ describe('searchPlaces', () => {
     expect(findNames('Blat Jbeil')).toEqual(['Blat']);
   });
 
+  it('finds a district after its title', () => {
+    expect(findNames('قضاء كسروان')).toEqual(['Keserwan']);
+  });
+
   it('corrects a typo', () => {
     expect(findNames('Antrlias')).toEqual(['Antelias']);
   });
