@@ -45,7 +45,7 @@ export function formatWeekdays(
   return formatList(names, text);
 }
 
-/** "1 July", "Good Friday" or "60 days after Easter" */
+/** "1 July", "Good Friday" or "day 60 after Easter" */
 export function formatBound(bound: SeasonBound, text: ScheduleText): string {
   if ('month' in bound) {
     return `${bound.day} ${text.formatMonth(bound.month)}`;
@@ -61,7 +61,7 @@ export function formatBound(bound: SeasonBound, text: ScheduleText): string {
     offset < 0
       ? 'scheduleEditor.sentence.beforeEaster'
       : 'scheduleEditor.sentence.afterEaster',
-    { count: Math.abs(offset) },
+    { day: Math.abs(offset) },
   );
 }
 
