@@ -1,36 +1,14 @@
-import {
-  buildChurch,
-  type ChurchInput,
-} from '../../../dev/fake-server/builders';
-import { createFakeCatalogue } from '../../../dev/fake-server/createFakeCatalogue';
+import type { ChurchInput } from '../../../dev/fake-server/builders';
 import { POSITIONS } from '../../../dev/stand-ins/location';
-import type { Grouping } from '../../api/types';
-import { indexById, type LocalCatalogue } from '../../catalogue/catalogue';
-import { listFacets } from '../listFacets';
-import { matchChurches } from '../matchChurches';
 import {
   searchChurches,
   sortChurchesByDistance,
   type SearchPage,
 } from '../searchChurches';
 import { NO_FILTERS, type SearchFilters } from '../searchFilters';
+import { createTestCatalogue } from './createTestCatalogue';
 
 const SATURDAY_EVENING = new Date('2027-06-05T18:00:00+03:00');
-const { groupings, denominations } = createFakeCatalogue({ churches: [] });
-const unassignedGrouping: Grouping = {
-  ...groupings[0],
-  id: 'unassigned',
-  nameEn: 'Unassigned',
-  isUnassigned: true,
-};
-
-function createCatalogue(churches: ChurchInput[]): LocalCatalogue {
-  return {
-    churches: indexById(churches.map(buildChurch)),
-    groupings: indexById([...groupings, unassignedGrouping]),
-    denominations: indexById(denominations),
-  };
-}
 
 function search(
   churches: ChurchInput[],
@@ -38,7 +16,7 @@ function search(
   filters: Partial<SearchFilters> = {},
   limit = 10,
 ): SearchPage {
-  const catalogue = createCatalogue(churches);
+  const catalogue = createTestCatalogue(churches);
   return searchChurches({
     catalogue,
     orderedChurches: sortChurchesByDistance(catalogue, POSITIONS.jounieh),
@@ -232,39 +210,5 @@ describe('paging', () => {
       hasMore: false,
       totalCount: 3,
     });
-  });
-});
-
-describe('listFacets', () => {
-  const facets = listFacets(
-    createCatalogue([{ id: 'a' }, { id: 'b', groupingId: 'unassigned' }]),
-    'en',
-  );
-
-  it('lists neither empty nor unassigned groupings', () => {
-    expect(facets.groupings).toMatchObject([
-      { grouping: { id: 'jounieh' }, churchCount: 1 },
-    ]);
-  });
-
-  it('counts unassigned churches in their denomination', () => {
-    expect(facets.denominations).toMatchObject([
-      { denomination: { id: 'maronite' }, churchCount: 2 },
-    ]);
-  });
-});
-
-describe('matchChurches', () => {
-  const churches = [
-    buildChurch({ id: 'Saint Rita' }),
-    buildChurch({ id: 'Saint Elias' }),
-  ];
-
-  it('keeps the matching churches', () => {
-    expect(matchChurches(churches, groupings, 'ريتا')).toEqual([churches[0]]);
-  });
-
-  it('keeps every church for a blank query', () => {
-    expect(matchChurches(churches, groupings, ' ')).toEqual(churches);
   });
 });
