@@ -22,8 +22,8 @@ interface MapSceneProps extends Pick<
   viewport: Viewport;
 }
 
-/** Switches level early enough that labels never shrink below 84% of their size. */
-const LEVEL_SWITCH_OFFSET = 0.25;
+/** Keeps the labels between 76% and 152% of their size. */
+const LEVEL_SWITCH_OFFSET = 0.4;
 
 /** The parent level shows while the top level loads, and where that level omits blank tiles. */
 function getTileZooms(cameraZoom: number): number[] {

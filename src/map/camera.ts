@@ -26,7 +26,7 @@ export interface Viewport {
 /** Magnifies the last tile level to 1 m per point, for placing a pin. */
 export const MAX_CAMERA_ZOOM = 17;
 /** Separates the pins of a dense quarter while the tiles are still legible. */
-const MAX_FIT_ZOOM = MAX_TILE_ZOOM + 1;
+const MAX_FIT_ZOOM = MAX_TILE_ZOOM + 0.75;
 
 function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));

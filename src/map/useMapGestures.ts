@@ -63,6 +63,8 @@ export function useMapGestures(
         listenerRef.current.onTouch();
         recognizer.start(getTouches(event), !isTakenFromPin);
       },
+      // Fires when a second finger lands, which sets the start of the pinch.
+      onPanResponderStart: event => recognizer.move(getTouches(event)),
       onPanResponderMove: event => recognizer.move(getTouches(event)),
       onPanResponderRelease: (_, { vx, vy }) =>
         recognizer.release({ x: vx, y: vy }),

@@ -10,13 +10,13 @@ export const TILE_COLORS = {
     label: '#5C574F',
   },
   dark: {
-    sea: '#122233',
-    land: '#262421',
-    foreignLand: '#1B1A18',
-    border: '#57524A',
-    road: '#4A463F',
-    highway: '#7D6840',
-    label: '#B3AEA5',
+    sea: '#14273B',
+    land: '#2F2D29',
+    foreignLand: '#232220',
+    border: '#625D54',
+    road: '#504C44',
+    highway: '#826C42',
+    label: '#B8B3AA',
   },
 } as const;
 

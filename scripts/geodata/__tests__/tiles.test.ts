@@ -22,6 +22,10 @@ describe('labels', () => {
     expect(texts).toContainEqual(['Beirut', 'بيروت']);
   });
 
+  it('prefers a large city to its smaller neighbour', () => {
+    expect(getLabels(8).map(({ lines }) => lines[0].text)).toContain('Tripoli');
+  });
+
   it.each([8, 11, 14])('has no overlap at zoom %i', zoom => {
     const boxes = getLabels(zoom).map(label => label.bounds);
     const overlapping = boxes.filter(a =>

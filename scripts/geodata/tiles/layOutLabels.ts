@@ -44,6 +44,19 @@ const LABEL_STYLES = [
   },
 ] as const;
 
+/** The gazetteer has no populations, so this ranks the cities whose labels compete at low zoom. */
+const LARGEST_CITY_NAMES = [
+  'Beirut',
+  'Tripoli',
+  'Saida',
+  'Tyre',
+  'Zahle',
+  'Jounieh',
+  'Baalbek',
+  'Jbeil',
+  'Nabatieh',
+];
+
 const LINE_HEIGHT_RATIO = 1.25;
 /** Covers the halo and the Arabic marks that extend beyond the line box. */
 const OVERHANG = 5;
@@ -78,6 +91,11 @@ function createLabel(
   };
 }
 
+function getRank({ name }: Place): number {
+  const index = LARGEST_CITY_NAMES.indexOf(name);
+  return index === -1 ? LARGEST_CITY_NAMES.length : index;
+}
+
 function isWithinDistance(a: Bounds, b: Bounds, distance: number): boolean {
   return (
     a.minX - distance < b.maxX &&
@@ -89,16 +107,19 @@ function isWithinDistance(a: Bounds, b: Bounds, distance: number): boolean {
 
 /**
  * Selects the labels of a whole zoom level, so that neighbouring tiles agree
- * on the labels that cross their edges. Earlier `places` win ties.
+ * on the labels that cross their edges.
  */
 export function layOutLabels(
   places: readonly Place[],
   zoom: number,
   measureText: MeasureText,
 ): Label[] {
+  const rankedPlaces = [...places].sort((a, b) => getRank(a) - getRank(b));
   const labels: Label[] = [];
   for (const style of LABEL_STYLES.filter(({ minZoom }) => zoom >= minZoom)) {
-    for (const place of places.filter(({ kind }) => kind === style.kind)) {
+    for (const place of rankedPlaces.filter(
+      ({ kind }) => kind === style.kind,
+    )) {
       const label = createLabel(place, style, zoom, measureText);
       if (
         !labels.some(other =>
