@@ -1,0 +1,3 @@
+# Leaves out subflows/, which only other flows run.
+flows:
+  - '*.yaml'

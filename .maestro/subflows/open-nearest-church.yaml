@@ -1,0 +1,9 @@
+appId: org.naqous.app
+---
+- scrollUntilVisible:
+    element:
+      id: church-row
+- tapOn:
+    id: church-row
+    index: 0
+- assertVisible: Directions
