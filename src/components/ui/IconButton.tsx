@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { createStyles } from '../../theme/createStyles';
-import { FLOATING_SHADOW, RADIUS } from '../../theme/tokens';
+import { FLOATING_SHADOW, RADIUS, SIZE } from '../../theme/tokens';
 import { Icon, type IconProps } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -35,11 +35,17 @@ export function IconButton({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isDark }) => ({
   button: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
   },
-  floating: { backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW },
+  floating: {
+    backgroundColor: colors.surface,
+    boxShadow: FLOATING_SHADOW,
+    // A shadow does not show on a dark map.
+    borderWidth: isDark ? SIZE.border : 0,
+    borderColor: colors.fieldBorder,
+  },
 }));
