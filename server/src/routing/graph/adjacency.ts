@@ -23,11 +23,3 @@ export function buildAdjacency(
   }
   return { offsets, items };
 }
-
-/** Allocates a view; hot loops index `items` directly instead. */
-export function getItems(
-  { offsets, items }: Adjacency,
-  key: number,
-): Int32Array {
-  return items.subarray(offsets[key], offsets[key + 1]);
-}

@@ -9,7 +9,7 @@ export function getPoint({ xs, ys }: Points, index: number): PlanarPoint {
   return { x: xs[index], y: ys[index] };
 }
 
-export function listLines({ segments }: Points): Int32Array {
+function listLines({ segments }: Points): Int32Array {
   return segments
     .map((_, index) => index)
     .filter(index => segments[index] === segments[index + 1]);

@@ -14,7 +14,8 @@ import {
   type RoadGraph,
 } from './road-graph.js';
 
-export const MAX_SNAP_DISTANCE_M = 3000;
+/** Most positions are beside a road, so the search starts small. The last is the limit. */
+const SNAP_RADII_M = [60, 250, 1000, 3000];
 const MAX_MATCH_DISTANCE_M = 30;
 const MAX_MATCH_ANGLE_DEGREES = 45;
 
@@ -51,31 +52,11 @@ export class RoadSnapper {
   /** Returns the nearest point on a road, or null beyond the snap limit. */
   snapPosition(position: Coordinates): RoadPosition | null {
     const point = this.projection.toPlanarPoint(position);
-    const [item] = this.tree.neighbors(
-      point.x,
-      point.y,
-      1,
-      MAX_SNAP_DISTANCE_M,
-    );
-    if (item === undefined) return null;
-
-    // The nearest bounding box need not hold the nearest line, but its line
-    // bounds the radius in which to look.
-    let nearestLine = this.lines[item];
-    let accessDistanceM = this.getDistanceM(point, nearestLine);
-    for (const line of this.findLinesAround(point, accessDistanceM)) {
-      const distanceM = this.getDistanceM(point, line);
-      if (distanceM < accessDistanceM) {
-        nearestLine = line;
-        accessDistanceM = distanceM;
-      }
+    for (const radiusM of SNAP_RADII_M) {
+      const roadPosition = this.snapWithinRadius(point, radiusM);
+      if (roadPosition) return roadPosition;
     }
-    if (accessDistanceM > MAX_SNAP_DISTANCE_M) return null;
-    return {
-      segment: this.points.segments[nearestLine],
-      fraction: this.getSegmentFraction(point, nearestLine),
-      accessDistanceM,
-    };
+    return null;
   }
 
   /** Returns the nearest edge that a car may drive along `bearing`, or null. */
@@ -95,6 +76,27 @@ export class RoadSnapper {
       }
     }
     return nearestEdge;
+  }
+
+  private snapWithinRadius(
+    point: PlanarPoint,
+    radiusM: number,
+  ): RoadPosition | null {
+    let nearestLine: number | null = null;
+    let accessDistanceM = radiusM;
+    for (const line of this.findLinesAround(point, radiusM)) {
+      const distanceM = this.getDistanceM(point, line);
+      if (distanceM <= accessDistanceM) {
+        nearestLine = line;
+        accessDistanceM = distanceM;
+      }
+    }
+    if (nearestLine === null) return null;
+    return {
+      segment: this.points.segments[nearestLine],
+      fraction: this.getSegmentFraction(point, nearestLine),
+      accessDistanceM,
+    };
   }
 
   private findLinesAround({ x, y }: PlanarPoint, radiusM: number): number[] {

@@ -24,7 +24,7 @@ const TIME_PATTERN = /^(\d{1,2}):[0-5]\d(?::[0-5]\d(?:[.,]\d+)?)?\s*(am|pm)?$/i;
 const WAY_ID_PATTERN = /^(?:way\/)?(\d+)$/i;
 
 const EXPECTED_VALUES: Record<Column, string> = {
-  date: 'a date as YYYY-MM-DD, since the order of day and month is otherwise ambiguous',
+  date: 'a date as YYYY-MM-DD. Format the column that way, and remove rows that are not readings',
   time: 'a Beirut time as HH:mm or HH:mm:ss',
   speed: 'a number in km/h',
   wayId: 'an OpenStreetMap way id such as way/123 or 123',
