@@ -34,7 +34,7 @@ test('Acceptance check 1: the nearest ten have road figures, sorted by time', as
   await app.launch(OPTIONS);
 
   const rows = page.getByTestId('church-row');
-  await expect(rows).toHaveText(Array(10).fill(/\d+ min[\d.]+ km$/));
+  await expect(rows).toHaveText(Array(10).fill(/\d+ min[\d.]+\skm$/));
   const minutes = (await rows.getByText(/^\d+ min$/).allTextContents()).map(
     text => parseInt(text, 10),
   );
@@ -53,7 +53,7 @@ test('Acceptance check 2: without routing, distances are labelled straight lines
 
   await expect(page.getByText('Road times unavailable')).toBeVisible();
   await expect(page.getByTestId('church-row')).toHaveText(
-    Array(10).fill(/≈ [\d.]+ km\(straight line\)$/),
+    Array(10).fill(/≈\s[\d.]+\skm\(straight line\)$/),
   );
 });
 

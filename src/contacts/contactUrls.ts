@@ -1,7 +1,7 @@
 import type { Church } from '../api/types';
 
 const CONTACT_KINDS = ['phone', 'whatsapp', 'email', 'website'] as const;
-export type ContactKind = (typeof CONTACT_KINDS)[number];
+type ContactKind = (typeof CONTACT_KINDS)[number];
 
 export interface Contact {
   kind: ContactKind;

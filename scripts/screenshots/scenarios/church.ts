@@ -23,6 +23,11 @@ export const scenarios: Scenario[] = [
     run: ({ page, t }) =>
       page.getByText(t('church.report.linkHint')).scrollIntoViewIfNeeded(),
   },
+  {
+    name: 'real-server',
+    options: { server: 'real' },
+    run: ({ page }) => page.getByTestId('church-row').nth(2).click(),
+  },
   { name: 'no-times', options: createOptions('saint-michael-zouk') },
   { name: 'no-contacts', options: createOptions('saint-nicholas-jounieh') },
   { name: 'arabic-name', options: createOptions('saint-joseph-maameltein') },

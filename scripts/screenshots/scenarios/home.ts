@@ -20,6 +20,7 @@ async function failLocation(
 export const scenarios: Scenario[] = [
   { name: 'nearby' },
   { name: 'whole-list', height: 1500 },
+  { name: 'real-server', options: { server: 'real' }, height: 1500 },
   { name: 'dawn', options: { now: '2027-06-13T05:50:00+03:00' } },
   { name: 'dusk', options: { now: '2027-12-12T16:35:00+02:00' } },
   {

@@ -1,9 +1,8 @@
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Info from 'lucide-react-native/icons/info';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Church } from '../../api/types';
 import type { ChurchEntry } from '../../catalogue/catalogue';
 import { findUnconfirmedFeast } from '../../catalogue/findUnconfirmedFeast';
 import type { Occurrence } from '../../schedule/occurrence';
@@ -53,17 +52,14 @@ export function FeastWarning({
   return <Note glyph={Info} color="warning" message={message} />;
 }
 
-/** Renders only when the position of `church` is its town's. */
-export function ApproximateNote({ church }: { church: Church }): ReactNode {
+export function ApproximateNote(): ReactNode {
   const { t } = useTranslation();
   return (
-    church.positionAccuracy === 'approximate' && (
-      <Note
-        glyph={CircleDashed}
-        color="textSecondary"
-        message={t('church.approximate.label')}
-      />
-    )
+    <Note
+      glyph={MapPin}
+      color="textSecondary"
+      message={t('church.approximate.label')}
+    />
   );
 }
 

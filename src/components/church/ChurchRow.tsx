@@ -45,6 +45,7 @@ export function ChurchRow({
   const { t, language, formatOccurrence } = useScheduleText();
   const { isLargeText } = useTheme();
   const description = describeChurch(entry, language, t);
+  const isApproximate = entry.church.positionAccuracy === 'approximate';
   return (
     <View style={styles.row}>
       <Touchable
@@ -69,9 +70,11 @@ export function ChurchRow({
               : t(getNoServiceKey(entry, now))}
           </Text>
           {occurrence && <FeastWarning entry={entry} occurrence={occurrence} />}
-          <ApproximateNote church={entry.church} />
+          {isApproximate && !travel && <ApproximateNote />}
         </View>
-        {travel && <TravelFigures travel={travel} />}
+        {travel && (
+          <TravelFigures travel={travel} isApproximate={isApproximate} />
+        )}
       </Touchable>
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>

@@ -1,12 +1,17 @@
 import { EVENT_TYPES } from '@naqous/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useScheduleText } from '../../schedule/useScheduleText';
 import { updateSettings, useSetting } from '../../settings/settingsStore';
 import { Chip, MultiChoiceSheet } from '../ui';
 
 /** Shows that the default prayer types filter this screen, and edits them. */
-export function DefaultTypesChip(): ReactNode {
+export function DefaultTypesChip({
+  style,
+}: {
+  style?: StyleProp<ViewStyle>;
+}): ReactNode {
   const { t, formatEventType } = useScheduleText();
   const defaultTypes = useSetting('defaultTypes');
   const [isEditing, setIsEditing] = useState(false);
@@ -16,13 +21,15 @@ export function DefaultTypesChip(): ReactNode {
   return (
     <>
       {defaultTypes.length > 0 && (
-        <Chip
-          label={t('home.soonest.filter', { types })}
-          accessibilityLabel={t('home.soonest.changeFilter', { types })}
-          trailingIcon={ChevronDown}
-          isSelected
-          onPress={() => setIsEditing(true)}
-        />
+        <View style={[styles.line, style]}>
+          <Chip
+            label={t('home.soonest.filter', { types })}
+            accessibilityLabel={t('home.soonest.changeFilter', { types })}
+            trailingIcon={ChevronDown}
+            isSelected
+            onPress={() => setIsEditing(true)}
+          />
+        </View>
       )}
       <MultiChoiceSheet
         isVisible={isEditing}
@@ -38,3 +45,7 @@ export function DefaultTypesChip(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { maxWidth: '100%', flexDirection: 'row' },
+});

@@ -10,8 +10,17 @@ import { useTheme } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { Text } from '../ui';
 
+interface TravelFiguresProps {
+  travel: Travel;
+  /** The figures lead to the church's town, not to its door. */
+  isApproximate: boolean;
+}
+
 /** Drive time over road distance, or the straight line over its label. */
-export function TravelFigures({ travel }: { travel: Travel }): ReactNode {
+export function TravelFigures({
+  travel,
+  isApproximate,
+}: TravelFiguresProps): ReactNode {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
   const distance = formatTravelDistance(travel, t);
@@ -24,6 +33,11 @@ export function TravelFigures({ travel }: { travel: Travel }): ReactNode {
       <Text variant="caption" color="textSecondary">
         {detail}
       </Text>
+      {isApproximate && (
+        <Text variant="micro" weight="regular" color="textSecondary">
+          {t('church.approximate.shortLabel')}
+        </Text>
+      )}
     </View>
   );
 }

@@ -48,7 +48,13 @@ export function ContactTiles({ contacts }: { contacts: Contact[] }): ReactNode {
             style={[styles.tile, isWide && styles.wideTile]}
           >
             <Icon glyph={GLYPHS[contact.kind]} color="accent" />
-            <Text variant="caption" weight="semibold" color="accent">
+            <Text
+              variant="caption"
+              weight="semibold"
+              color="accent"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {t(`church.contacts.${contact.kind}`)}
             </Text>
           </Touchable>

@@ -10,7 +10,6 @@ import { FavouriteButton } from '../../components/church/FavouriteButton';
 import { LastUpdatedBanner } from '../../components/church/LastUpdatedBanner';
 import { NextServiceRow } from '../../components/church/NextServiceRow';
 import {
-  ChipRow,
   EmptyState,
   GroupItem,
   LIST_CONTENT_STYLE,
@@ -85,11 +84,7 @@ export function FavouritesList({
       ListHeaderComponent={
         <>
           <LastUpdatedBanner style={styles.banner} />
-          {entries.length > 0 && (
-            <ChipRow>
-              <DefaultTypesChip />
-            </ChipRow>
-          )}
+          {entries.length > 0 && <DefaultTypesChip style={styles.chip} />}
         </>
       }
       ListEmptyComponent={NoFavourites}
@@ -98,4 +93,7 @@ export function FavouritesList({
   );
 }
 
-const styles = StyleSheet.create({ banner: { marginBottom: SPACING.md } });
+const styles = StyleSheet.create({
+  banner: { marginBottom: SPACING.md },
+  chip: { marginBottom: SPACING.sm },
+});

@@ -14,10 +14,10 @@ interface HeroLink {
 }
 
 interface HeroProps {
-  /** The row above the message. */
-  topBar: ReactNode;
+  /** The row above the message. Without it, the sky fills the free space. */
+  topBar?: ReactNode;
   label: string;
-  headline: string;
+  headline: ReactNode;
   /** Sets a countdown or a time in the display size. */
   isFigure?: boolean;
   /** Follows the headline on its line. */
@@ -60,7 +60,14 @@ export function Hero({
   const sky = useSky();
   const textStyle = { color: sky.text };
   return (
-    <View testID="hero" style={[styles.hero, { backgroundColor: sky.ground }]}>
+    <View
+      testID="hero"
+      style={[
+        styles.hero,
+        !topBar && styles.filling,
+        { backgroundColor: sky.ground },
+      ]}
+    >
       <View style={[styles.sky, isFigure && styles.skyBehindFigure]}>
         <SkyScene sky={sky} />
         {topBar}
@@ -100,7 +107,10 @@ const styles = StyleSheet.create({
     borderBottomStartRadius: RADIUS.card,
     borderBottomEndRadius: RADIUS.card,
   },
+  filling: { flexGrow: 1 },
   sky: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
     gap: SPACING.sm,
     paddingHorizontal: GUTTER,
     paddingTop: SPACING.xs,

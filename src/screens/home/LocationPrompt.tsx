@@ -46,7 +46,6 @@ export function LocationPrompt(): ReactNode {
     <SkyFrame>
       <ScrollView contentContainerStyle={styles.content}>
         <Hero
-          topBar={<View style={styles.openSky} />}
           label={t('home.prompt.label')}
           headline={t('home.prompt.title')}
         />
@@ -79,12 +78,10 @@ export function LocationPrompt(): ReactNode {
 
 const useStyles = createStyles(({ colors }) => ({
   content: { flexGrow: 1, backgroundColor: colors.background },
-  openSky: { height: SPACING.xxl },
   reasons: {
-    flexGrow: 1,
-    justifyContent: 'center',
     gap: SPACING.lg,
-    padding: GUTTER,
+    paddingHorizontal: GUTTER,
+    paddingTop: SPACING.xl,
   },
   reason: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   disc: {
@@ -96,5 +93,10 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.accentBackground,
   },
   reasonText: { flex: 1 },
-  actions: { gap: SPACING.xs, padding: GUTTER, paddingBottom: SPACING.sm },
+  actions: {
+    gap: SPACING.xs,
+    paddingHorizontal: GUTTER,
+    paddingTop: SPACING.xl,
+    paddingBottom: SPACING.sm,
+  },
 }));

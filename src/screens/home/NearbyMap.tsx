@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Church } from '../../api/types';
+import { getName } from '../../catalogue/names';
 import { LastUpdatedBanner } from '../../components/church/LastUpdatedBanner';
 import { NextServiceRow } from '../../components/church/NextServiceRow';
 import { toMapPin } from '../../components/church/toMapPin';
@@ -14,7 +15,13 @@ import type { NearbyChurch } from '../../nearby/nearbyChurches';
 import type { ReferencePoint } from '../../nearby/useReferencePoint';
 import { useServices } from '../../platform/services';
 import { createStyles } from '../../theme/createStyles';
-import { FLOATING_SHADOW, GUTTER, RADIUS, SPACING } from '../../theme/tokens';
+import {
+  FLOATING_SHADOW,
+  GUTTER,
+  RADIUS,
+  SIZE,
+  SPACING,
+} from '../../theme/tokens';
 import { useReferenceLabel } from './useReferenceLabel';
 
 const OVERLAY_MAX_TEXT_SCALE = 1.4;
@@ -80,7 +87,7 @@ export function NearbyMap({
               maxScale={OVERLAY_MAX_TEXT_SCALE}
               style={styles.label}
             >
-              {label}
+              {getName(origin, language) || label}
             </Text>
           </Touchable>
           <View style={styles.floating}>{toggle}</View>
@@ -99,7 +106,7 @@ export function NearbyMap({
   );
 }
 
-const useStyles = createStyles(({ colors, isLargeText }) => ({
+const useStyles = createStyles(({ colors, isDark, isLargeText }) => ({
   page: { flex: 1, justifyContent: 'space-between' },
   overlay: {
     gap: SPACING.sm,
@@ -117,6 +124,8 @@ const useStyles = createStyles(({ colors, isLargeText }) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
+    // A shadow does not show on the dark map.
+    ...(isDark && { borderWidth: SIZE.border, borderColor: colors.outline }),
   },
   place: {
     flexShrink: 1,

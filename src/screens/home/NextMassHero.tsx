@@ -6,10 +6,7 @@ import { joinDetails } from '../../i18n/localizedText';
 import { findNextMass, type NextMass } from '../../nearby/findNextMass';
 import type { NearbyChurch } from '../../nearby/nearbyChurches';
 import { getDriveMinutes } from '../../nearby/travel';
-import {
-  formatLabelledDistance,
-  formatShortDuration,
-} from '../../nearby/travelText';
+import { formatLabelledDistance } from '../../nearby/travelText';
 import { MS_PER_MINUTE } from '../../schedule/beirutTime';
 import {
   isMidnightTonight,
@@ -20,17 +17,18 @@ import type { ScheduleText } from '../../schedule/scheduleText';
 import { hasUpcomingSchedule } from '../../schedule/upcomingSchedule';
 import { useScheduleText } from '../../schedule/useScheduleText';
 import { useNow } from '../../time/nowStore';
+import { Countdown } from './Countdown';
 import { Hero } from './Hero';
 import { ReferenceBar } from './ReferenceBar';
 
 /** Further ahead, the day and time say more than a countdown. */
 const MAX_COUNTDOWN_MIN = 12 * 60;
 
-function formatHeadline(
+function buildMessage(
   occurrence: Occurrence,
   now: Date,
   text: ScheduleText,
-): { label: string; headline: string; aside?: string } {
+): { label: string; headline: ReactNode; aside?: string } {
   const { t } = text;
   const { date, startAt, startTime } = occurrence;
   const minutes = Math.ceil(
@@ -52,10 +50,7 @@ function formatHeadline(
     : text.formatTime(startAt);
   return {
     label: t('home.hero.nextMassIn'),
-    headline:
-      minutes < 60
-        ? text.formatDuration(minutes)
-        : formatShortDuration(minutes, t),
+    headline: <Countdown minutes={minutes} />,
     aside: text.appendTimeZone(start),
   };
 }
@@ -126,7 +121,7 @@ export function NextMassHero({
     <Hero
       topBar={<ReferenceBar />}
       isFigure
-      {...formatHeadline(nextMass.occurrence, now, text)}
+      {...buildMessage(nextMass.occurrence, now, text)}
       link={{
         title: getName(church, language),
         details: formatDetails(nextMass, now, text),

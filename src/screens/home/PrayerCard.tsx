@@ -12,6 +12,7 @@ import { isMidnightTonight, MIDNIGHT } from '../../schedule/occurrence';
 import type { ScheduleText } from '../../schedule/scheduleText';
 import { useScheduleText } from '../../schedule/useScheduleText';
 import { createStyles } from '../../theme/createStyles';
+import { useTheme } from '../../theme/theme';
 import { RADIUS, SIZE, SPACING } from '../../theme/tokens';
 import { VISITOR_SIZE } from '../../theme/visitorSizes';
 import { useNow } from '../../time/nowStore';
@@ -43,6 +44,7 @@ export function PrayerCard({ prayer }: { prayer: NearbyPrayer }): ReactNode {
   const text = useScheduleText();
   const navigation = useNavigation();
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const now = useNow();
   const hasStarted = occurrence.startAt <= now;
   const timeColor = hasStarted ? 'accent' : 'text';
@@ -58,12 +60,12 @@ export function PrayerCard({ prayer }: { prayer: NearbyPrayer }): ReactNode {
       <View style={styles.heading}>
         <Text variant="subheading" color={timeColor}>
           {digits}
-          {period && (
-            <Text variant="caption" weight="semibold" color={timeColor}>
-              {`\u00a0${period}`}
-            </Text>
-          )}
         </Text>
+        {period && (
+          <Text variant="caption" weight="semibold" color={timeColor}>
+            {period}
+          </Text>
+        )}
         <Text
           variant="caption"
           color="textSecondary"
@@ -73,7 +75,11 @@ export function PrayerCard({ prayer }: { prayer: NearbyPrayer }): ReactNode {
           {text.formatTitle(occurrence)}
         </Text>
       </View>
-      <Text variant="caption" weight="medium" numberOfLines={1}>
+      <Text
+        variant="caption"
+        weight="medium"
+        numberOfLines={isLargeText ? 2 : 1}
+      >
         {getName(entry.church, text.language)}
       </Text>
       <Text variant="caption" color="textSecondary">
@@ -99,6 +105,6 @@ const useStyles = createStyles(({ colors, isLargeText }) => ({
     borderColor: colors.accentBackground,
     backgroundColor: colors.accentBackground,
   },
-  heading: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
-  title: { flexShrink: 1 },
+  heading: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
+  title: { flexShrink: 1, marginStart: SPACING.xs },
 }));

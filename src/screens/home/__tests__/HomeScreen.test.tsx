@@ -107,7 +107,7 @@ describe('the nearest churches', () => {
     await renderApp({
       catalogue: { churches: [{ ...NEAR, positionAccuracy: 'approximate' }] },
     });
-    expect(await findFirstRow()).toHaveTextContent(/Approximate location/);
+    expect(await findFirstRow()).toHaveTextContent(/Approx\. location/);
   });
 });
 

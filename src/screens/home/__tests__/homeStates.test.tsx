@@ -18,20 +18,20 @@ function waitForRoute(name: string): Promise<void> {
 describe('the location prompt', () => {
   test('precedes the system dialog', async () => {
     const app = await renderApp({ permission: 'undetermined' });
-    await screen.findByText('Find the next mass near you');
+    await screen.findByText('Pick an area instead');
     expect(app.standIns.location.requestCount).toBe(0);
   });
 
   test('leads to the nearest churches when access is granted', async () => {
     await renderApp({ permission: 'undetermined' });
-    await screen.findByText('Find the next mass near you');
+    await screen.findByText('Pick an area instead');
     await pressButton('Use my location');
     expect(await screen.findByText(/^Near: /)).toBeOnTheScreen();
   });
 
   test('leads to Area Picker when access is denied', async () => {
     const app = await renderApp({ permission: 'undetermined' });
-    await screen.findByText('Find the next mass near you');
+    await screen.findByText('Pick an area instead');
     app.standIns.location.permission = 'denied';
     await pressButton('Use my location');
     await waitForRoute('AreaPicker');
