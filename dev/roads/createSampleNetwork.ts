@@ -47,18 +47,25 @@ function drawCurve(
   });
 }
 
-/** The relative neighbourhood graph's rule, which keeps all junctions connected. */
-function areNeighbours(
-  first: OsmPoint,
-  second: OsmPoint,
-  junctions: OsmPoint[],
-): boolean {
-  const distanceM = getDistanceM(first, second);
-  return !junctions.some(
-    other =>
-      getDistanceM(first, other) < distanceM &&
-      getDistanceM(second, other) < distanceM,
-  );
+/**
+ * Returns the junctions for which no other is nearer to both them and `town`.
+ * That rule, the relative neighbourhood graph's, keeps the network connected.
+ */
+function listNeighbours(town: OsmPoint, junctions: OsmPoint[]): OsmPoint[] {
+  const candidates = junctions
+    .filter(junction => junction !== town)
+    .map(junction => ({ junction, distanceM: getDistanceM(town, junction) }))
+    .sort((first, second) => first.distanceM - second.distanceM);
+  return candidates
+    .filter(
+      ({ junction, distanceM }) =>
+        !candidates.some(
+          other =>
+            other.distanceM < distanceM &&
+            getDistanceM(junction, other.junction) < distanceM,
+        ),
+    )
+    .map(({ junction }) => junction);
 }
 
 class SampleNetworkBuilder {
@@ -96,8 +103,9 @@ class SampleNetworkBuilder {
     );
     const junctions = [...sideTowns, ...this.mainJunctions];
     sideTowns.forEach((town, index) => {
-      for (const other of junctions.slice(index + 1)) {
-        if (!areNeighbours(town, other, junctions)) {
+      for (const other of listNeighbours(town, junctions)) {
+        const isAlreadyLinked = junctions.indexOf(other) < index;
+        if (isAlreadyLinked) {
           continue;
         }
         const isLong = getDistanceM(town, other) >= MIN_SECONDARY_LENGTH_M;

@@ -2,7 +2,7 @@
 export type Stop = string | [lat: number, lon: number];
 
 export interface MainRoad {
-  highway: 'motorway' | 'trunk' | 'primary';
+  highway: 'motorway' | 'trunk' | 'primary' | 'secondary';
   stops: Stop[];
 }
 
@@ -237,4 +237,12 @@ export const MAIN_ROADS: MainRoad[] = [
     ],
   },
   { highway: 'primary', stops: ['Qaa', 'Hermel'] },
+  // Villages that have a starter church but are not in the gazetteer.
+  {
+    highway: 'secondary',
+    stops: [[33.7, 35.443], 'Debbiyeh', [33.64, 35.465], 'Joun', 'Majdelyoun'],
+  },
+  { highway: 'secondary', stops: ['Nabatieh', [33.325, 35.495]] },
+  { highway: 'secondary', stops: ['Kousba', [34.253, 35.822], 'Douma'] },
+  { highway: 'secondary', stops: ['Miziara', [34.36, 35.953], 'Rachiine'] },
 ];

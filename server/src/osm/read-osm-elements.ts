@@ -12,7 +12,7 @@ type ParsedElement = { id: number; tags?: OsmTags } & (
 type ParsedHeader = { type?: undefined };
 
 const NO_TAGS: OsmTags = Object.freeze({});
-const READ_BUFFER_BYTES = 1 << 20;
+const READ_BUFFER_BYTES = 1024 * 1024;
 
 /** The parser throws on malformed input, which a stream does not catch. */
 class PbfParser extends OSMTransform {
