@@ -1,0 +1,87 @@
+import { createErrorReply } from '../../../dev/fake-server/routeTable';
+import { SAINT_GEORGE } from '../../../dev/fake-server/staffFixtures';
+import type { Scenario, ScenarioContext } from '../scenario';
+import { createAdminOptions, pressButton } from '../staffSteps';
+
+const WHOLE_FORM_HEIGHT = 1900;
+const editScreen = {
+  name: 'ChurchForm',
+  params: { churchId: SAINT_GEORGE.id },
+} as const;
+const newOptions = createAdminOptions({ name: 'ChurchForm', params: {} });
+const editOptions = createAdminOptions(editScreen);
+
+function saveChurch(context: ScenarioContext): Promise<void> {
+  return pressButton(context, context.t('common.save'));
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'new', options: newOptions },
+  { name: 'edit', options: editOptions, height: WHOLE_FORM_HEIGHT },
+  {
+    name: 'warnings',
+    height: WHOLE_FORM_HEIGHT,
+    options: createAdminOptions(editScreen, {
+      'GET /staff/churches/{id}': {
+        body: {
+          ...SAINT_GEORGE,
+          hidden: true,
+          published: false,
+          positionAccuracy: 'approximate',
+        },
+      },
+      'POST /staff/duplicate-check': {
+        body: [{ ...SAINT_GEORGE, id: 'other', distanceM: 20 }],
+      },
+    }),
+  },
+  {
+    name: 'invalid',
+    options: newOptions,
+    height: 1300,
+    async run(context) {
+      await context.page.getByLabel(context.t('staff.position.lat')).fill('40');
+      await saveChurch(context);
+    },
+  },
+  {
+    name: 'groupings',
+    options: newOptions,
+    run: context => pressButton(context, `${context.t('staff.grouping')}:`),
+  },
+  {
+    name: 'address-search',
+    options: newOptions,
+    async run({ page, t }) {
+      await pressButton({ page }, t('staff.position.search'));
+      await page
+        .getByLabel(t('staff.position.searchPlaceholder'))
+        .fill('Zahle');
+    },
+  },
+  {
+    name: 'conflict',
+    options: createAdminOptions(editScreen, {
+      'PUT /churches/{id}': createErrorReply(409, 'version_conflict'),
+    }),
+    run: saveChurch,
+  },
+  {
+    name: 'forbidden',
+    options: { ...editOptions, switches: { isForbidden: true } },
+    run: saveChurch,
+  },
+  {
+    name: 'offline',
+    options: editOptions,
+    async run({ app, page, t }) {
+      await page.getByLabel(t('staff.nameEn')).waitFor();
+      await app.setConnected(false);
+    },
+  },
+  {
+    name: 'delete',
+    options: editOptions,
+    run: context => pressButton(context, context.t('staff.form.delete')),
+  },
+];

@@ -1,0 +1,86 @@
+import { screen } from '@testing-library/react-native';
+import { createErrorReply } from '../../../../dev/fake-server/routeTable';
+import { SAINT_GEORGE } from '../../../../dev/fake-server/staffFixtures';
+import { buildStaffUser } from '../../../../dev/fake-server/staffOptions';
+import {
+  fillField,
+  pressControl,
+  renderStaffScreen,
+} from '../../../../test/staffScreens';
+
+const UNAUTHENTICATED = createErrorReply(401, 'unauthenticated');
+
+async function saveWithExpiredToken() {
+  const app = await renderStaffScreen(
+    { name: 'ChurchForm', params: { churchId: SAINT_GEORGE.id } },
+    {
+      routes: {
+        'PUT /churches/{id}': UNAUTHENTICATED,
+        'POST /auth/request': { status: 202 },
+        'POST /auth/verify': { body: { token: 'new-token' } },
+      },
+    },
+  );
+  await fillField('Name in English', 'Saint George the Martyr');
+  await pressControl('Save');
+  await screen.findByRole('heading', { name: 'You have been signed out' });
+  return app;
+}
+
+async function signInAgain() {
+  await pressControl('Send code');
+  await fillField('6-digit code', '123456');
+}
+
+test('a revoked token leads to sign-in with an explanation', async () => {
+  await renderStaffScreen(
+    { name: 'Dashboard' },
+    { routes: { 'GET /auth/me': UNAUTHENTICATED } },
+  );
+
+  expect(
+    await screen.findByText(/expired or an admin ended it/),
+  ).toBeOnTheScreen();
+});
+
+test('staff data is not shown after the session ends', async () => {
+  await saveWithExpiredToken();
+
+  expect(screen.queryByLabelText('Name in English')).toBeNull();
+});
+
+test('typed input survives signing in again', async () => {
+  await saveWithExpiredToken();
+
+  await signInAgain();
+
+  expect(await screen.findByLabelText('Name in English')).toHaveDisplayValue(
+    'Saint George the Martyr',
+  );
+  expect(screen.getByText(/this change is not saved yet/)).toBeOnTheScreen();
+});
+
+test('another account does not inherit the typed input', async () => {
+  const app = await saveWithExpiredToken();
+  app.fakeServer.routes['GET /auth/me'] = {
+    body: buildStaffUser({ id: 'other-user' }),
+  };
+
+  await signInAgain();
+
+  expect(await screen.findByLabelText('Name in English')).toHaveDisplayValue(
+    'Saint George',
+  );
+});
+
+test('an offline launch recovers when the connection returns', async () => {
+  const app = await renderStaffScreen(
+    { name: 'Dashboard' },
+    { isConnected: false },
+  );
+  await screen.findByText('Staff pages need a connection.');
+
+  await app.setConnected(true);
+
+  expect(await screen.findByText('Saint Rafqa')).toBeOnTheScreen();
+});
