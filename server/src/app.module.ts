@@ -3,6 +3,7 @@ import { ScheduleModule } from '@nestjs/schedule';
 import { AccessModule } from './access/access.module.js';
 import { AdminModule } from './admin/admin.module.js';
 import { AuthModule } from './auth/auth.module.js';
+import { BulkModule } from './bulk/bulk.module.js';
 import { CatalogueModule } from './catalogue/catalogue.module.js';
 import { ChurchesModule } from './churches/churches.module.js';
 import { CleanupModule } from './cleanup/cleanup.module.js';
@@ -17,6 +18,7 @@ import { AuthSettings } from './settings/auth-settings.js';
 import type { Environment } from './settings/parse-environment.js';
 import { Settings } from './settings/settings.js';
 import { SettingsModule } from './settings/settings.module.js';
+import { SpreadsheetsModule } from './spreadsheets/spreadsheets.module.js';
 import { StaffModule } from './staff/staff.module.js';
 import { TimetablesModule } from './timetables/timetables.module.js';
 
@@ -31,6 +33,8 @@ import { TimetablesModule } from './timetables/timetables.module.js';
     ChurchesModule,
     TimetablesModule,
     DashboardModule,
+    SpreadsheetsModule,
+    BulkModule,
     ReportsModule,
     ReferenceModule,
     StaffModule,

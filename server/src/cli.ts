@@ -11,6 +11,7 @@ import { createFitTypicalSpeedsCommand } from './traffic/fit-typical-speeds.comm
 import { createImportSpeedReadingsCommand } from './traffic/import-speed-readings.command.js';
 import { createSeedCommand } from './seed/seed.command.js';
 import { createWriteOpenApiCommand } from './openapi/write-openapi.command.js';
+import { createExportChurchesCommand } from './spreadsheets/export/export-churches.command.js';
 
 const program = new Command('naqous')
   .description('Administration commands of the Naqous server')
@@ -19,6 +20,7 @@ const program = new Command('naqous')
   .addCommand(createWriteOpenApiCommand())
   .addCommand(createSeedCommand())
   .addCommand(createImportChurchesCommand())
+  .addCommand(createExportChurchesCommand())
   .addCommand(createBuildGeodataCommand())
   .addCommand(createImportSpeedReadingsCommand())
   .addCommand(createFitTypicalSpeedsCommand())

@@ -1,3 +1,4 @@
+export * from './defaults.ts';
 export * from './enums.ts';
 export * from './fieldErrorCodes.ts';
 export * from './limits.ts';

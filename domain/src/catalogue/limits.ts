@@ -20,3 +20,6 @@ export const YEAR_RANGE = { min: 2000, max: 2099 } as const;
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_RESEND_INTERVAL_S = 60;
+
+export const MAX_SPREADSHEET_SIZE_MB = 20;
+export const MAX_SPREADSHEET_BYTES = MAX_SPREADSHEET_SIZE_MB * 1024 * 1024;

@@ -1,6 +1,7 @@
 import { extname } from 'node:path';
 import { Command } from 'commander';
 import { resolveArgumentPath } from '../cli/resolve-argument-path.js';
+import { importSpreadsheetFile } from '../spreadsheets/import/import-spreadsheet-file.js';
 import { importOsmFile } from './import-osm-file.js';
 import type { ImportOptions } from './osm-import.service.js';
 
@@ -8,6 +9,8 @@ type FileImporter = (filePath: string, options: ImportOptions) => Promise<void>;
 
 const IMPORTERS_BY_EXTENSION = new Map<string, FileImporter>([
   ['.pbf', importOsmFile],
+  ['.csv', importSpreadsheetFile],
+  ['.xlsx', importSpreadsheetFile],
 ]);
 
 export function createImportChurchesCommand(): Command {
@@ -17,7 +20,7 @@ export function createImportChurchesCommand(): Command {
     .argument('<file>', `path of the file (${extensions})`)
     .option(
       '--publish',
-      'publish the churches of an OpenStreetMap extract; the default is drafts',
+      'publish new churches, unless a Published cell says no; the default is drafts',
     )
     .option('--dry-run', 'report the result and write nothing')
     .action(async (file: string, options: ImportOptions) => {

@@ -16,6 +16,7 @@ export const ERROR_STATUSES = {
   denomination_not_empty: 409,
   email_taken: 409,
   last_admin: 409,
+  timetable_empty: 409,
   payload_too_large: 413,
   rate_limited: 429,
   internal_error: 500,
