@@ -9,6 +9,7 @@ import {
   FastifyAdapter,
   type NestFastifyApplication,
 } from '@nestjs/platform-fastify';
+import type { FastifyReply } from 'fastify';
 import { ApiErrorFilter } from '../errors/api-error.filter.js';
 import type { Settings } from '../settings/settings.js';
 import { createValidationPipe } from '../validation/validation.pipe.js';
@@ -32,7 +33,7 @@ export async function createApp(
   const adapter = new FastifyAdapter({
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    frameworkErrors: (error, _request, reply) =>
+    frameworkErrors: (error: Error, _request: unknown, reply: FastifyReply) =>
       errorFilter.sendError(error, reply),
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
   });
