@@ -25,7 +25,7 @@ interface MapSceneProps extends Pick<
 /** Keeps the labels between 76% and 152% of their size. */
 const LEVEL_SWITCH_OFFSET = 0.4;
 
-/** The parent level shows while the top level loads, and where that level omits blank tiles. */
+/** The parent level fills in for tiles that are loading or omitted, and for the hairlines between tiles. */
 function getTileZooms(cameraZoom: number): number[] {
   const zoom = Math.min(
     MAX_TILE_ZOOM,

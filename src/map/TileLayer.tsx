@@ -31,9 +31,6 @@ interface TileImagesProps extends Bounds {
   originY: number;
 }
 
-/** Hides the hairlines that pixel rounding leaves between scaled tiles. */
-const TILE_OVERLAP = 0.5;
-
 /** Renders again only when the camera reaches another row or column of tiles. */
 const TileImages = memo(function TileImagesView({
   baseUrl,
@@ -113,7 +110,7 @@ const styles = StyleSheet.create({
   },
   tile: {
     position: 'absolute',
-    width: TILE_SIZE + TILE_OVERLAP,
-    height: TILE_SIZE + TILE_OVERLAP,
+    width: TILE_SIZE,
+    height: TILE_SIZE,
   },
 });
