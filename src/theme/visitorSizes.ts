@@ -3,5 +3,7 @@ export const VISITOR_SIZE = {
   ridge: { height: 76, overlap: 28 },
   prayerCard: { minWidth: 156, maxWidth: 232 },
   largeTextPrayerCardWidth: 272,
+  /** Breaks the first screen's headline into two even lines. */
+  promptHeadlineWidth: 280,
   detailMap: 168,
 } as const;

@@ -75,7 +75,7 @@ export function Hero({
           <Text weight="medium" style={textStyle}>
             {label}
           </Text>
-          <View style={styles.headline}>
+          <View style={[styles.headline, !topBar && styles.narrow]}>
             <Text
               variant={isFigure ? 'display' : 'title'}
               style={[styles.headlineText, textStyle]}
@@ -123,6 +123,7 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: SPACING.md,
   },
+  narrow: { maxWidth: VISITOR_SIZE.promptHeadlineWidth },
   headlineText: { flexShrink: 1 },
   ground: { minHeight: RADIUS.card },
   link: {
