@@ -32,6 +32,8 @@ interface NotificationPlan {
   slots: ReminderSlot[];
   pending: PendingNotification[];
   dueNow: LocalNotification[];
+  /** Past their `fireMs` and still correct. Android can deliver an alarm late. */
+  overdueIds: string[];
 }
 
 /** Two reminders reach the same occurrence when one's rule replaces the other's. */
@@ -68,6 +70,9 @@ export function planNotifications(input: PlanInput): NotificationPlan {
         const fireAt = new Date(item.slot.fireMs);
         return { notification: build(item, fireAt), fireAt };
       }),
+    overdueIds: distinct
+      .filter(item => item.slot.fireMs <= now.getTime() && !isDueNow(item, now))
+      .map(({ slot }) => slot.id),
     dueNow: distinct
       .filter(item => isDueNow(item, now))
       .map(item => build(item, now)),

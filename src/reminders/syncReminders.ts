@@ -22,6 +22,7 @@ export const useReminderSyncStore = create(() => ({ hasFailed: false }));
 const scheduledContent = new Map<string, string>();
 let queue = Promise.resolve();
 
+/** Returns the ids that were pending before the call. */
 async function cancelOthers(
   notifications: NotificationService,
   keptIds: string[],
@@ -33,13 +34,11 @@ async function cancelOthers(
   return pendingIds;
 }
 
-/** Cancels first, so the number of pending notifications stays within the limit. */
-async function replacePending(
+async function scheduleChanged(
   { notifications, clock }: ReminderServices,
   pending: PendingNotification[],
+  previousIds: string[],
 ): Promise<void> {
-  const ids = pending.map(({ notification }) => notification.id);
-  const previousIds = await cancelOthers(notifications, ids);
   for (const { notification, fireAt } of pending) {
     const content = JSON.stringify([notification, fireAt]);
     const isUnchanged =
@@ -95,7 +94,7 @@ async function runSync(services: ReminderServices): Promise<void> {
   const settings = settingsStore.getValue();
   const language =
     settings.language ?? chooseLanguage(locale.getLanguageCodes());
-  const { slots, pending, dueNow } = planNotifications({
+  const { slots, pending, dueNow, overdueIds } = planNotifications({
     reminders,
     previousSlots,
     catalogue,
@@ -107,11 +106,16 @@ async function runSync(services: ReminderServices): Promise<void> {
       uses24HourClock: locale.uses24HourClock(),
     }),
   });
+  // Cancelling first keeps the number of pending notifications within the limit.
+  const previousIds = await cancelOthers(notifications, [
+    ...pending.map(({ notification }) => notification.id),
+    ...overdueIds,
+  ]);
   for (const notification of dueNow) {
     await notifications.display(notification);
   }
   saveSlots(reminders, slots);
-  await replacePending(services, pending);
+  await scheduleChanged(services, pending, previousIds);
   await reminderStore.flush();
 }
 

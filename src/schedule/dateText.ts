@@ -36,6 +36,7 @@ export interface DateText {
   formatTimeParts(time: Time): { digits: string; period: string | null };
   /** `weekday` is ISO: 1 is Monday. */
   formatWeekday(weekday: number): string;
+  formatShortWeekday(weekday: number): string;
   formatWeekdayInitial(weekday: number): string;
   formatMonth(month: number): string;
   formatShortMonth(month: number): string;
@@ -85,6 +86,8 @@ export function createDateText(
     },
     formatWeekday: weekday =>
       t(`schedule.weekdays.${WEEKDAY_KEYS[weekday - 1]}`),
+    formatShortWeekday: weekday =>
+      t(`schedule.shortWeekdays.${WEEKDAY_KEYS[weekday - 1]}`),
     formatWeekdayInitial: weekday =>
       t(`schedule.weekdayInitials.${WEEKDAY_KEYS[weekday - 1]}`),
     formatMonth: month => t(`schedule.months.${MONTH_KEYS[month - 1]}`),

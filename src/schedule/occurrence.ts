@@ -14,7 +14,7 @@ import {
   getBeirutDate,
   getBeirutTime,
   MS_PER_MINUTE,
-  toBeirutEpochMs,
+  toBeirutInstant,
 } from './beirutTime';
 
 /** An event that has an instant in place of `date` and `startTime`. */
@@ -97,7 +97,7 @@ export function normalizeSchedule(input: ScheduleInput): Schedule {
 
 export function toOccurrence(resolved: ResolvedEntry): Occurrence {
   const { entry, date, startTime } = resolved;
-  const startMs = toBeirutEpochMs(date, startTime);
+  const startAt = toBeirutInstant(date, startTime);
   const isEvent = isOneOffEvent(entry);
   return {
     key: `${entry.id}:${date}`,
@@ -111,8 +111,8 @@ export function toOccurrence(resolved: ResolvedEntry): Occurrence {
     date,
     startTime,
     durationMin: entry.durationMin,
-    startAt: new Date(startMs),
-    endAt: new Date(startMs + entry.durationMin * MS_PER_MINUTE),
+    startAt,
+    endAt: new Date(startAt.getTime() + entry.durationMin * MS_PER_MINUTE),
     status: resolved.status,
     originalStartTime: startTime === entry.startTime ? null : entry.startTime,
     noteEn: (isEvent ? entry.note : entry.noteEn) ?? null,

@@ -72,13 +72,14 @@ export function findClosure(
 }
 
 function getStatus(
+  isTimeChanged: boolean,
   exception: ScheduleException | undefined,
   closure: ScheduleClosure | undefined,
 ): OccurrenceStatus {
   if (closure || exception?.action === 'cancel') {
     return 'cancelled';
   }
-  return exception ? 'moved' : 'scheduled';
+  return isTimeChanged ? 'moved' : 'scheduled';
 }
 
 function applyChanges(
@@ -90,11 +91,12 @@ function applyChanges(
     candidate => candidate.ruleId === entry.id && candidate.date === date,
   );
   const closure = findClosure(schedule, date);
+  const startTime = exception?.newStartTime ?? entry.startTime;
   return {
     entry,
     date,
-    startTime: exception?.newStartTime ?? entry.startTime,
-    status: getStatus(exception, closure),
+    startTime,
+    status: getStatus(startTime !== entry.startTime, exception, closure),
     exception,
     closure,
   };

@@ -151,3 +151,17 @@ describe('a closure', () => {
     ).toEqual(['early 11:00 cancelled']);
   });
 });
+
+test('a move to the time that the rule now has is not a move', () => {
+  const exceptions = [
+    {
+      ruleId: 'early',
+      date: SUMMER_SUNDAY,
+      action: 'move',
+      newStartTime: '10:00',
+    } as const,
+  ];
+  expect(describeDay({ rules: [early], exceptions }, SUMMER_SUNDAY)).toEqual([
+    'early 10:00 scheduled',
+  ]);
+});

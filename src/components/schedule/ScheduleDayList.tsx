@@ -41,13 +41,17 @@ export function ScheduleDayList({
       {days.map(day => (
         <Stack key={day.date} gap="sm" testID={`schedule-day-${day.date}`}>
           <DayHeading date={day.date} feast={day.feast} now={now} />
-          {day.mayDiffer && (
-            <Banner
-              title={t('schedule.timesMayDiffer')}
-              message={t('schedule.feastNotice')}
-            />
+          {day === firstUncertainDay ? (
+            <>
+              <Banner
+                title={t('schedule.timesMayDiffer')}
+                message={t('schedule.feastNotice')}
+              />
+              {feastContacts}
+            </>
+          ) : (
+            day.mayDiffer && <Banner message={t('schedule.timesMayDiffer')} />
           )}
-          {day === firstUncertainDay && feastContacts}
           {day.occurrences.length > 0 && (
             <Group>
               {day.occurrences.map(occurrence => (

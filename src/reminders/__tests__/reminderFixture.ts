@@ -81,7 +81,7 @@ export async function setUpReminder(
       await syncReminders(services);
     },
     setTime(date, time) {
-      standIns.clock.setNow(toBeirutInstant(date, time));
+      standIns.clock.setNow(toBeirutInstant(date, time).toISOString());
       standIns.notifications.deliverDue();
     },
   };

@@ -77,6 +77,15 @@ describe('a one-time reminder', () => {
     );
   });
 
+  test('stays pending when the system has not delivered it on time', async () => {
+    const fixture = await setUpReminder('once');
+    fixture.standIns.clock.setNow(
+      toBeirutInstant(SUNDAY, '09:35').toISOString(),
+    );
+    await fixture.publish();
+    expect(fixture.standIns.notifications.pending).toHaveLength(1);
+  });
+
   test('is removed after its mass has started', async () => {
     const fixture = await setUpReminder('once');
     fixture.setTime(SUNDAY, '10:01');

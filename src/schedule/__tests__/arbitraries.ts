@@ -6,8 +6,8 @@ import {
   SERVICE_LANGUAGES,
 } from '@naqous/domain';
 import fc from 'fast-check';
-import { buildChurch, type RuleInput } from '../../../dev/fake-server/builders';
-import type { Church } from '../../api/types';
+import { buildChurch } from '../../../dev/fake-server/builders';
+import type { Church, Rule } from '../../api/types';
 import { toBeirutInstant } from '../beirutTime';
 
 /** Includes the hours that Beirut's clock changes skip and repeat. */
@@ -31,7 +31,7 @@ function nearbyDateArbitrary(today: string): fc.Arbitrary<string> {
   return fc.integer({ min: -2, max: 9 }).map(offset => addDays(today, offset));
 }
 
-export function ruleInputArbitrary(today: string): fc.Arbitrary<RuleInput> {
+export function ruleInputArbitrary(today: string): fc.Arbitrary<Partial<Rule>> {
   const date = nearbyDateArbitrary(today);
   const bound = fc.oneof(
     date.map(getCalendarDay).map(({ month, day }) => ({ month, day })),

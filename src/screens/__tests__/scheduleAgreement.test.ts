@@ -1,5 +1,6 @@
 import { EASTER_CALENDARS, type Schedule } from '@naqous/domain';
 import fc from 'fast-check';
+import { buildChurch } from '../../../dev/fake-server/builders';
 import type { Church, Denomination, Grouping } from '../../api/types';
 import {
   getChurchEntry,
@@ -145,6 +146,34 @@ test.each(TIMES_OF_DAY)(
     });
   },
 );
+
+test('a church that is closed all week stays searchable, with no next service', () => {
+  const closure = {
+    id: 'closure',
+    churchId: 'church',
+    startDate: '2027-08-01',
+    endDate: '2027-08-31',
+    noteEn: null,
+    noteAr: null,
+    version: 1,
+  };
+  const church = buildChurch({
+    id: 'church',
+    nameEn: 'Saint Elias',
+    groupingId: 'western',
+    rules: [{}],
+    closures: [closure],
+  });
+  const { results } = searchChurches({
+    catalogue: { churches: indexById([church]), groupings, denominations },
+    orderedChurches: [church],
+    query: 'elias',
+    filters: NO_FILTERS,
+    now: new Date('2027-08-09T09:00:00Z'),
+    limit: 1,
+  });
+  expect(results).toMatchObject([{ entry: { church }, occurrence: null }]);
+});
 
 test('Church Detail lists every occurrence', () => {
   assertAlways(({ schedule, denomination, now, expected }) => {

@@ -35,7 +35,7 @@ function formatList(items: string[], { t }: ScheduleText): string {
   });
 }
 
-export function formatWeekdays(
+function formatWeekdays(
   weekdays: readonly number[],
   text: ScheduleText,
 ): string {

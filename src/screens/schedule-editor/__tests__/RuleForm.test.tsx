@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import type { RuleInput } from '../../../../dev/fake-server/builders';
 import { createErrorReply } from '../../../../dev/fake-server/routeTable';
+import type { Rule } from '../../../api/types';
 import {
   buildStaffChurch,
   CHURCH_ID as churchId,
@@ -19,7 +19,7 @@ async function openNewRule(startTime: string): Promise<EditorFixture> {
   return app;
 }
 
-function openRule(rule: RuleInput = {}): Promise<EditorFixture> {
+function openRule(rule: Partial<Rule> = {}): Promise<EditorFixture> {
   return openEditor(
     { name: 'RuleForm', params: { churchId, ruleId } },
     { rules: [rule] },
@@ -152,7 +152,7 @@ describe('guidance', () => {
 
 describe('saving', () => {
   test('an unchanged rule is saved with identical fields', async () => {
-    const rule: RuleInput = {
+    const rule: Partial<Rule> = {
       weekdays: [5, 7],
       weeksOfMonth: [-1, 2],
       season: { start: { month: 10, day: 1 }, end: { easterOffsetDays: -7 } },

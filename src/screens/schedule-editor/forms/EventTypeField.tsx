@@ -1,9 +1,13 @@
-import { EVENT_TYPES, type EventType } from '@naqous/domain';
+import {
+  DEFAULT_DURATIONS_MIN,
+  EVENT_TYPES,
+  type EventType,
+} from '@naqous/domain';
 import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { Chip, ChipRow, Field } from '../../../components/ui';
 import { useScheduleText } from '../../../schedule/useScheduleText';
-import { DEFAULT_DURATIONS_MIN, type ServiceValues } from './formValues';
+import type { ServiceValues } from './formValues';
 
 /** The duration follows the type for as long as it has the type's default value. */
 export function EventTypeField(): ReactNode {

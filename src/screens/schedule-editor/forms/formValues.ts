@@ -1,4 +1,5 @@
 import {
+  DEFAULT_DURATIONS_MIN,
   toWesternDigits,
   type EventType,
   type OverrideLevel,
@@ -16,15 +17,6 @@ export interface ServiceValues {
   durationMin: string;
   overrideLevel: OverrideLevel;
 }
-
-export const DEFAULT_DURATIONS_MIN: Record<EventType, number> = {
-  mass: 60,
-  rosary: 30,
-  vespers: 45,
-  adoration: 60,
-  confession: 60,
-  other: 60,
-};
 
 export function toOptionalText(text: string): string | null {
   return text.trim() || null;

@@ -6,11 +6,10 @@ import { useScheduleText } from '../../../schedule/useScheduleText';
 import { createStyles } from '../../../theme/createStyles';
 import { RADIUS, SIZE, SPACING } from '../../../theme/tokens';
 import { ALL_WEEKDAYS } from '../rulePresets';
-import { formatWeekdays } from '../ruleWording';
 import type { RuleValues } from './ruleValues';
 
-/** Larger initials would not fit their circles; the hint names the days in full. */
-const INITIAL_MAX_SCALE = 1.4;
+/** Four names must fit in one line at 320 pt. */
+const NAME_MAX_SCALE = 1.3;
 
 export function WeekdaysField(): ReactNode {
   const text = useScheduleText();
@@ -36,7 +35,6 @@ export function WeekdaysField(): ReactNode {
   return (
     <Field
       label={text.t('scheduleEditor.fields.weekdays')}
-      hint={formatWeekdays(field.value, text)}
       error={fieldState.error?.message}
     >
       <View style={styles.toggles}>
@@ -52,11 +50,12 @@ export function WeekdaysField(): ReactNode {
               style={[styles.toggle, isChecked && styles.checked]}
             >
               <Text
+                variant="caption"
                 weight="semibold"
                 color={isChecked ? 'onAccent' : 'text'}
-                maxScale={INITIAL_MAX_SCALE}
+                maxScale={NAME_MAX_SCALE}
               >
-                {text.formatWeekdayInitial(weekday)}
+                {text.formatShortWeekday(weekday)}
               </Text>
             </Touchable>
           );
@@ -67,15 +66,13 @@ export function WeekdaysField(): ReactNode {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  // Seven 44 pt targets do not fit in one line at 320 pt, so they wrap.
-  toggles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  toggles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   toggle: {
     flexGrow: 1,
-    maxWidth: SIZE.row,
-    minHeight: SIZE.control,
+    flexBasis: '21%',
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.control,
     borderWidth: SIZE.border,
     borderColor: colors.fieldBorder,
     backgroundColor: colors.surface,

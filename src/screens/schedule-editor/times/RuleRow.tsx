@@ -78,6 +78,7 @@ export function RuleRow({
             ])}
           </Text>
         </View>
+        {isWeekly && <WeekdayDots weekdays={rule.weekdays} />}
         {recurrence !== '' && (
           <Text variant="caption" color="textSecondary">
             {capitalizeFirstLetter(recurrence)}
@@ -88,7 +89,6 @@ export function RuleRow({
             {distantDate}
           </Text>
         )}
-        {isWeekly && <WeekdayDots weekdays={rule.weekdays} />}
         {warning && (
           <View style={styles.warning}>
             <Badge label={warning} />
@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    columnGap: SPACING.xs,
+    columnGap: SPACING.sm,
   },
   part: { flexShrink: 1 },
   warning: { alignItems: 'flex-start', paddingTop: SPACING.xs },

@@ -36,7 +36,7 @@ export function WeekdayDots({ weekdays }: { weekdays: number[] }): ReactNode {
 }
 
 const useStyles = createStyles(({ colors, fontScale }) => ({
-  dots: { flexDirection: 'row', gap: SPACING.xxs, paddingTop: SPACING.xs },
+  dots: { flexDirection: 'row', gap: SPACING.xxs, paddingVertical: SPACING.xs },
   dot: {
     flex: 1,
     maxWidth: SCHEDULE_SIZE.weekdayDot * Math.min(fontScale, DOT_MAX_SCALE),
