@@ -1,95 +1,81 @@
-import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { Injectable } from '@nestjs/common';
-import { readPublicChurches } from '../churches/churches.repository.js';
-import {
-  type Database,
-  DatabaseService,
-} from '../database/database.service.js';
-import {
-  listDenominations,
-  listGroupings,
-} from '../reference/reference.repository.js';
+import { DatabaseService } from '../database/database.service.js';
 import { Settings } from '../settings/settings.js';
-import { loadTimeZoneRules } from '../time/beirut-time.js';
-import type { Catalogue } from './catalogue.dto.js';
-import { listChanges, readHead } from './catalogue.repository.js';
-import { type Cursor, decodeCursor, encodeCursor } from './cursor.js';
+import { type CatalogueHead, readHead } from './catalogue.repository.js';
+import { type Cursor, decodeCursor } from './cursor.js';
 import { PageCache } from './page-cache.js';
+import { readPage } from './read-page.js';
 
 const compress = promisify(gzip);
-const ZONE_DIGEST_LENGTH = 8;
+const INNER_PAGE_MAX_AGE_MS = 60_000;
+
+interface CompressedPage {
+  body: Buffer;
+  /** `null` on the last page of a sync. */
+  nextCursor: Cursor | null;
+  builtAtMs: number;
+}
 
 @Injectable()
 export class CatalogueService {
-  private readonly cache = new PageCache();
-  private readonly timeZoneRules = loadTimeZoneRules();
-  private readonly zoneDigest = hash('sha256', this.timeZoneRules).slice(
-    0,
-    ZONE_DIGEST_LENGTH,
-  );
+  private readonly cache = new PageCache<CompressedPage>();
 
   constructor(
     private readonly database: DatabaseService,
     private readonly settings: Settings,
   ) {}
 
-  /**
-   * Returns the gzipped JSON of the page after `since`. The cache key holds the
-   * newest revision's token, so a write on any instance retires every entry.
-   */
+  /** Returns the gzipped JSON of the page after `since`. */
   async getCompressedPage(since = ''): Promise<Buffer> {
     const requestedCursor = decodeCursor(since);
     const head = await readHead(this.database.db, requestedCursor);
     const cursor = head.isCursorKnown ? requestedCursor : null;
-    return this.cache.getPage(
-      JSON.stringify([head.token, cursor]),
-      async () => {
-        const page = await this.database.readSnapshot(db =>
-          this.readPage(db, cursor),
-        );
-        return compress(JSON.stringify(page));
-      },
+    const key = getCacheKey(cursor, head);
+    const page =
+      (await this.findRecentInnerPage(key)) ??
+      (await this.cache.getPage(key, head.token, () => this.buildPage(cursor)));
+    return page.body;
+  }
+
+  /**
+   * A page that is not the last may predate recent writes, because the pages
+   * after it carry those writes. Only a restore of the database voids it.
+   */
+  private async findRecentInnerPage(
+    key: string,
+  ): Promise<CompressedPage | null> {
+    const page = await this.cache.peekPage(key);
+    if (
+      !page?.nextCursor ||
+      Date.now() - page.builtAtMs > INNER_PAGE_MAX_AGE_MS
+    ) {
+      return null;
+    }
+    const { isCursorKnown } = await readHead(this.database.db, page.nextCursor);
+    return isCursorKnown ? page : null;
+  }
+
+  private async buildPage(cursor: Cursor | null): Promise<CompressedPage> {
+    const page = await this.database.readSnapshot(db =>
+      readPage(db, cursor, this.settings.cataloguePageSize),
     );
-  }
-
-  private async readPage(
-    db: Database,
-    requestedCursor: Cursor | null,
-  ): Promise<Catalogue> {
-    const head = await readHead(db, requestedCursor);
-    const cursor = head.isCursorKnown ? requestedCursor : null;
-    const pageSize = this.settings.cataloguePageSize;
-    const changes = await listChanges(db, cursor, pageSize + 1);
-    const hasMore = changes.length > pageSize;
-    const changedIds = changes
-      .slice(0, pageSize)
-      .map(change => change.churchId);
-    const churches = await readPublicChurches(db, changedIds);
-    const publicIds = new Set(churches.map(church => church.id));
-
-    const page: Catalogue = {
-      cursor: encodeCursor({
-        revision: head.revision,
-        token: head.token,
-        zoneDigest: this.zoneDigest,
-        lastChange: hasMore ? changes[pageSize - 1] : null,
-      }),
-      isSnapshot: cursor === null,
-      hasMore,
-      churches,
-      removedChurchIds: cursor
-        ? changedIds.filter(id => !publicIds.has(id))
-        : [],
+    return {
+      body: await compress(JSON.stringify(page)),
+      nextCursor: page.hasMore ? decodeCursor(page.cursor) : null,
+      builtAtMs: Date.now(),
     };
-    if (!cursor || head.referenceRevision > cursor.revision) {
-      page.denominations = await listDenominations(db);
-      page.groupings = await listGroupings(db);
-    }
-    if (cursor?.zoneDigest !== this.zoneDigest) {
-      page.timeZoneRules = this.timeZoneRules;
-    }
-    return page;
   }
+}
+
+/** Holds only what decides a page's content, so that more cursors share it. */
+function getCacheKey(cursor: Cursor | null, head: CatalogueHead): string {
+  return JSON.stringify(
+    cursor && [
+      cursor.lastChange ?? cursor.revision,
+      head.referenceRevision > cursor.revision,
+      cursor.zoneDigest,
+    ],
+  );
 }

@@ -67,15 +67,23 @@ export function listVisibleChurchesAround(
     );
 }
 
-/** Lists the actor's public churches of one denomination that have a rule. */
+/**
+ * Lists the actor's public churches of one denomination that have a rule. One
+ * without `hasDatedEntries` has only rules that repeat all year.
+ */
 export function listChurchesWithRules(
   db: Database,
   actor: Actor,
   denominationId: string,
   today: string,
-): Promise<{ id: string }[]> {
+): Promise<{ id: string; hasDatedEntries: boolean }[]> {
+  const hasDatedEntries = sql<boolean>`churches.id in (
+    select church_id from events where date >= ${today}
+    union select church_id from closures where end_date >= ${today}
+    union select church_id from rules
+      where override_level <> 'none' or season is not null or valid_until >= ${today})`;
   return db
-    .select({ id: churches.id })
+    .select({ id: churches.id, hasDatedEntries })
     .from(churches)
     .innerJoin(groupings, eq(groupings.id, churches.groupingId))
     .where(

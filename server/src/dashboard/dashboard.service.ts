@@ -1,7 +1,6 @@
 import {
   addDays,
-  getFeast,
-  listDates,
+  hasSpecialTimes,
   listFeastsWithoutSpecialTimes,
 } from '@naqous/domain';
 import { Injectable } from '@nestjs/common';
@@ -27,6 +26,7 @@ import {
 import { CANDIDATE_MARGIN_DEGREES, selectDuplicates } from './duplicates.js';
 
 const FEAST_NOTICE_DAYS = 21;
+const EMPTY_SCHEDULE = { rules: [], events: [], exceptions: [] };
 
 @Injectable()
 export class DashboardService {
@@ -65,11 +65,13 @@ export class DashboardService {
     return this.database.readSnapshot(async db => {
       const gaps = new Map<string, FeastGap>();
       for (const denomination of await listDenominations(db)) {
-        if (
-          !listDates(fromDate, toDate).some(date =>
-            getFeast(date, denomination),
-          )
-        ) {
+        const feasts = listFeastsWithoutSpecialTimes(
+          EMPTY_SCHEDULE,
+          denomination,
+          fromDate,
+          toDate,
+        );
+        if (feasts.length === 0) {
           continue;
         }
         const churches = await listChurchesWithRules(
@@ -78,23 +80,33 @@ export class DashboardService {
           denomination.id,
           fromDate,
         );
-        for (const church of await attachTimetables(db, churches)) {
-          for (const { date, feast } of listFeastsWithoutSpecialTimes(
-            church,
-            denomination,
-            fromDate,
-            toDate,
-          )) {
-            const key = `${date} ${feast}`;
-            const gap = gaps.get(key) ?? { date, feast, churchIds: [] };
-            gap.churchIds.push(church.id);
-            gaps.set(key, gap);
-          }
+        const datedChurches = await attachTimetables(
+          db,
+          churches.filter(church => church.hasDatedEntries),
+        );
+        const { easterCalendar } = denomination;
+        for (const { date, feast } of feasts) {
+          const coveredIds = new Set(
+            datedChurches
+              .filter(church =>
+                hasSpecialTimes({ ...church, easterCalendar }, date),
+              )
+              .map(church => church.id),
+          );
+          const churchIds = churches
+            .map(church => church.id)
+            .filter(id => !coveredIds.has(id));
+          const key = `${date} ${feast}`;
+          gaps.set(key, {
+            date,
+            feast,
+            churchIds: churchIds.concat(gaps.get(key)?.churchIds ?? []),
+          });
         }
       }
-      return [...gaps.values()].sort((first, second) =>
-        first.date.localeCompare(second.date),
-      );
+      return [...gaps.values()]
+        .filter(gap => gap.churchIds.length > 0)
+        .sort((first, second) => first.date.localeCompare(second.date));
     });
   }
 }

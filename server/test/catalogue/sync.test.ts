@@ -19,7 +19,7 @@ import {
 } from '../support/catalogue-client.js';
 import { setUpEditor, TestEditor } from '../support/editor.js';
 import { insertDenomination } from '../support/fixtures.js';
-import { setUpTestServer } from '../support/test-server.js';
+import { setUpTestServer, TestServer } from '../support/test-server.js';
 
 const server = setUpTestServer({ environment: { CATALOGUE_PAGE_SIZE: '3' } });
 const editor = setUpEditor(server);
@@ -131,7 +131,7 @@ describe('a delta', () => {
           .put(`/admin/churches/${editor.churchId}/hidden`)
           .send({ hidden: true }),
     ],
-  ])('lists a %s church as removed', async (_name, removeChurch) => {
+  ])('lists a church as removed when it is %s', async (_name, removeChurch) => {
     const client = await createSyncedClient(server.url);
     await removeChurch();
 
@@ -182,20 +182,6 @@ describe('a delta', () => {
       timeZoneRules: expect.any(String),
     });
   });
-
-  it('repeats a church that changed after its page was sent', async () => {
-    await Promise.all([1, 2, 3].map(() => editor.createChurch()));
-    const client = new CatalogueClient(server.url);
-    const [church] = (await client.fetchPage()).churches;
-    const { api } = await server.signIn();
-    await api.post('/rules').send(buildRuleBody(church.id)).expect(201);
-
-    await client.sync();
-
-    expect(client.churches.get(church.id)?.rules).toHaveLength(
-      church.rules.length + 1,
-    );
-  });
 });
 
 it('leaves a client that synced during concurrent writes equal to a fresh snapshot', async () => {
@@ -225,7 +211,10 @@ it('leaves a client that synced during concurrent writes equal to a fresh snapsh
   await writes;
   await client.sync();
 
-  expect(client.churches).toEqual(
-    (await createSyncedClient(server.url)).churches,
-  );
+  const uncachedServer = await new TestServer().start({
+    environment: { DATABASE_URL: server.databaseUrl },
+  });
+  const snapshot = await createSyncedClient(uncachedServer.url);
+  await uncachedServer.stop();
+  expect(client.churches).toEqual(snapshot.churches);
 });

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import {
   buildChurchBody,
+  buildClosureBody,
   buildEventBody,
   buildReportBody,
   buildRuleBody,
@@ -161,6 +162,38 @@ describe('GET /staff/feast-gaps', () => {
       [],
     );
   });
+
+  it.each([
+    [
+      'a feast rule',
+      '/rules',
+      buildRuleBody,
+      { weekdays: [5], overrideLevel: 'feast' },
+    ],
+    [
+      'a Holy Week rule',
+      '/rules',
+      buildRuleBody,
+      {
+        weekdays: [5],
+        season: {
+          start: { easterOffsetDays: -7 },
+          end: { easterOffsetDays: 0 },
+        },
+      },
+    ],
+    ['a closure', '/closures', buildClosureBody, { startDate: '2027-03-01' }],
+  ])(
+    'leaves out a church with %s on the feast',
+    async (_name, path, buildBody, overrides) => {
+      await editor.create('/rules', buildRuleBody(editor.churchId));
+      await editor.create(path, buildBody(editor.churchId, overrides));
+
+      expect(await listGapChurchIds('2027-03-20', GOOD_FRIDAY.western)).toEqual(
+        [],
+      );
+    },
+  );
 
   it("follows the church's own Easter", async () => {
     const denomination = await insertDenomination(server.db, {

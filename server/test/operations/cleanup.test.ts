@@ -24,14 +24,12 @@ function runCleanup(): Promise<void> {
 
 it('keeps rows that are still in use', async () => {
   await requestCode(server, editor.actor.email);
-  await server.db
-    .insert(reports)
-    .values({
-      churchId: editor.churchId,
-      topic: 'time',
-      message: 'Still open',
-      createdAt: LONG_AGO,
-    });
+  await server.db.insert(reports).values({
+    churchId: editor.churchId,
+    topic: 'time',
+    message: 'Still open',
+    createdAt: LONG_AGO,
+  });
   const tablesBefore = await dumpTables(server.db);
 
   await runCleanup();

@@ -9,13 +9,11 @@ describe('a request', () => {
   });
 
   it('to /health reports a missing road graph without failing', async () => {
-    await server.visitor
-      .get('/health')
-      .expect(200, {
-        status: 'degraded',
-        database: 'up',
-        roadGraph: 'missing',
-      });
+    await server.visitor.get('/health').expect(200, {
+      status: 'degraded',
+      database: 'up',
+      roadGraph: 'missing',
+    });
   });
 
   it('over the body limit gets 413', async () => {

@@ -1,6 +1,9 @@
 import { execFileSync } from 'node:child_process';
 import { expect, it, onTestFinished } from 'vitest';
-import { createSyncedClient } from '../support/catalogue-client.js';
+import {
+  CatalogueClient,
+  createSyncedClient,
+} from '../support/catalogue-client.js';
 import { TestEditor } from '../support/editor.js';
 import { createEmptyDatabase } from '../support/test-database.js';
 import { setUpTestServer, TestServer } from '../support/test-server.js';
@@ -14,7 +17,10 @@ function dumpDatabase(): Buffer {
   ]);
 }
 
-async function startRestoredServer(dump: Buffer): Promise<TestServer> {
+async function startRestoredServer(
+  dump: Buffer,
+  environment = {},
+): Promise<TestServer> {
   const database = await createEmptyDatabase();
   execFileSync(
     'pg_restore',
@@ -22,7 +28,7 @@ async function startRestoredServer(dump: Buffer): Promise<TestServer> {
     { input: dump },
   );
   const server = await new TestServer().start({
-    environment: { DATABASE_URL: database.url },
+    environment: { ...environment, DATABASE_URL: database.url },
   });
   onTestFinished(async () => {
     await server.stop();
@@ -58,4 +64,27 @@ it('sends only a delta to a phone that last synced before the backup', async () 
   expect(await phone.sync()).toMatchObject([
     { isSnapshot: false, churches: [{ id: churchId }] },
   ]);
+});
+
+it('drops pages that it cached from revisions which a restore has undone', async () => {
+  await new TestEditor().signIn(original);
+  const server = await startRestoredServer(dumpDatabase(), {
+    CATALOGUE_PAGE_SIZE: '1',
+  });
+  await new TestEditor().signIn(server);
+  await createSyncedClient(server.url);
+
+  execFileSync(
+    'pg_restore',
+    [
+      '--clean',
+      '--no-owner',
+      '--single-transaction',
+      `--dbname=${server.databaseUrl}`,
+    ],
+    { input: dumpDatabase() },
+  );
+
+  const pages = await new CatalogueClient(server.url).sync();
+  expect(pages.filter(page => page.isSnapshot)).toHaveLength(1);
 });
