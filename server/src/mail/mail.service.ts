@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import { createTransport, type Transporter } from 'nodemailer';
@@ -17,6 +18,8 @@ export class MailService implements OnApplicationShutdown {
   private readonly shutdown = new AbortController();
 
   constructor(private readonly settings: AuthSettings) {
+    // Every mail that waits for a retry listens to this signal.
+    setMaxListeners(0, this.shutdown.signal);
     this.transport = createTransport({
       url: settings.smtpUrl,
       connectionTimeout: SMTP_TIMEOUT_MS,

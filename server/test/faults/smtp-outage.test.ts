@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, it, vi } from 'vitest';
 import { requestCode, verifyCode } from '../auth/sign-in-steps.js';
 import { buildInvitationBody } from '../support/bodies.js';
 import { insertStaffUser } from '../support/fixtures.js';
