@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { FakeRequest, RouteTable } from '../dev/fake-server/routeTable';
 import { STAFF_READ_ROUTES } from '../dev/fake-server/staffFixtures';
 import { createStaffOptions } from '../dev/fake-server/staffOptions';
@@ -8,6 +9,9 @@ import type {
 } from '../dev/simulator/launchOptions';
 import type { StaffUser } from '../src/api/types';
 import { renderApp, type RenderedApp } from './renderApp';
+
+// Queries notify their screens from a timer, which would run outside `act`.
+notifyManager.setNotifyFunction(act);
 
 interface StaffScreenOptions extends LaunchOptions {
   /** Defaults to an admin. */
@@ -36,11 +40,12 @@ export async function pressControl(
   role: 'button' | 'radio' | 'checkbox' | 'switch' = 'button',
 ): Promise<void> {
   const controls = await screen.findAllByRole(role, { name });
-  fireEvent.press(controls[controls.length - 1]);
+  await act(async () => fireEvent.press(controls[controls.length - 1]));
 }
 
 export async function fillField(label: string, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
 }
 
 /** `route` is a method and a concrete path, such as `PUT /churches/a`. */

@@ -1,7 +1,7 @@
 import type { StaffUser } from '../../src/api/types';
 import type { RouteTable } from './routeTable';
 
-export const FAKE_TOKEN = 'fake-session-token';
+const FAKE_TOKEN = 'fake-session-token';
 
 export function buildStaffUser(input: Partial<StaffUser> = {}): StaffUser {
   return {

@@ -27,7 +27,7 @@ export function useStaffCacheLifecycle(): void {
     if (!isOnline) {
       return;
     }
-    const refresh = () => void queryClient.invalidateQueries(STAFF_QUERIES);
+    const refresh = () => queryClient.invalidateQueries(STAFF_QUERIES);
     refresh();
     return lifecycle.subscribeToForeground(refresh);
   }, [isOnline, lifecycle, queryClient]);

@@ -4,11 +4,13 @@ import type { ApiError, ApiErrorCode } from '../api/ApiError';
 import { callApi, type ApiReply } from '../api/callApi';
 import { useStaffRefresh } from './useStaffRefresh';
 
-/** Refusals which prove that the phone's copy of a record is out of date. */
+/** Refusals which prove that the phone's copy of a record or of the account is out of date. */
 const STALE_DATA_CODES: ApiErrorCode[] = [
   'version_conflict',
   'not_found',
   'exception_exists',
+  'grouping_forbidden',
+  'admin_required',
 ];
 
 interface StaffWriteOptions<Data> {

@@ -3,7 +3,7 @@ import { SAINT_GEORGE } from '../../../dev/fake-server/staffFixtures';
 import type { Scenario, ScenarioContext } from '../scenario';
 import { createAdminOptions, pressButton } from '../staffSteps';
 
-const WHOLE_FORM_HEIGHT = 1900;
+const WHOLE_FORM_HEIGHT = 2100;
 const editScreen = {
   name: 'ChurchForm',
   params: { churchId: SAINT_GEORGE.id },
@@ -17,6 +17,7 @@ function saveChurch(context: ScenarioContext): Promise<void> {
 
 export const scenarios: Scenario[] = [
   { name: 'new', options: newOptions },
+  { name: 'incomplete', options: newOptions, run: saveChurch },
   { name: 'edit', options: editOptions, height: WHOLE_FORM_HEIGHT },
   {
     name: 'warnings',
@@ -37,8 +38,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'invalid',
-    options: newOptions,
-    height: 1300,
+    options: editOptions,
     async run(context) {
       await context.page.getByLabel(context.t('staff.position.lat')).fill('40');
       await saveChurch(context);

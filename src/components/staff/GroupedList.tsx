@@ -3,7 +3,7 @@ import { SectionList, StyleSheet } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 import { GroupItem, LIST_CONTENT_STYLE, SectionTitle } from '../ui';
 
-export interface ListSection<Item> {
+interface ListSection<Item> {
   key: string;
   title?: string;
   data: Item[];

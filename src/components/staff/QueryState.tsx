@@ -26,7 +26,7 @@ export function QueryState<Data>({
     return children(query.data);
   }
   const placeholder = query.error ? (
-    <QueryError error={query.error} onRetry={() => void query.refetch()} />
+    <QueryError error={query.error} onRetry={() => query.refetch()} />
   ) : (
     <Skeleton />
   );

@@ -32,7 +32,7 @@ export function WriteNotice({
         message={t('common.connectToSave')}
         action={{
           label: t('common.retry'),
-          onPress: () => void syncCatalogue(services),
+          onPress: () => syncCatalogue(services),
         }}
       />
     );

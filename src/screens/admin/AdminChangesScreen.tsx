@@ -86,7 +86,7 @@ export function AdminChangesScreen({
           variant="secondary"
           label={t('admin.changes.showOlder')}
           isBusy={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
+          onPress={() => query.fetchNextPage()}
         />
       )}
     </Stack>

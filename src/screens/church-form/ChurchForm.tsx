@@ -4,6 +4,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { createUuid } from '../../api/createUuid';
 import type { StaffChurch } from '../../api/types';
 import { getName } from '../../catalogue/names';
@@ -23,6 +24,7 @@ import { showFieldErrors } from '../../staff/showFieldErrors';
 import { useBaseVersion } from '../../staff/useBaseVersion';
 import { useChurchWrite } from '../../staff/useChurchWrite';
 import { useGroupings } from '../../staff/useGroupings';
+import { SPACING } from '../../theme/tokens';
 import { AddressFields } from './AddressFields';
 import { AffiliationFields } from './AffiliationFields';
 import {
@@ -35,6 +37,7 @@ import { DeleteChurchButton } from './DeleteChurchButton';
 import { DuplicateWarning } from './DuplicateWarning';
 import { NameFields } from './NameFields';
 import { PositionFields } from './PositionFields';
+import { useErrorScroll } from './useErrorScroll';
 
 /** Without `church`, the form creates one and goes on to its schedule. */
 export function ChurchForm({ church }: { church?: StaffChurch }): ReactNode {
@@ -51,7 +54,8 @@ export function ChurchForm({ church }: { church?: StaffChurch }): ReactNode {
   const form = useForm({
     defaultValues: toChurchValues(church ?? { groupingId: onlyGroupingId }),
   });
-  const { isDirty, errors } = form.formState;
+  const { scrollRef, contentRef, registerSection, scrollToError } =
+    useErrorScroll();
 
   const write = useChurchWrite(
     ({ version, ...fields }: ChurchFields & { version?: number }, signal) =>
@@ -70,15 +74,20 @@ export function ChurchForm({ church }: { church?: StaffChurch }): ReactNode {
     setIsFinished(true);
   }
 
-  const saveChurch = form.handleSubmit(values =>
-    write.mutate(
-      { ...toChurchFields(values), version },
-      {
-        onSuccess: () =>
-          finish(t(church ? 'staff.saved' : 'staff.form.created')),
-        onError: error => showFieldErrors(form, error, t),
-      },
-    ),
+  const saveChurch = form.handleSubmit(
+    values =>
+      write.mutate(
+        { ...toChurchFields(values), version },
+        {
+          onSuccess: () =>
+            finish(t(church ? 'staff.saved' : 'staff.form.created')),
+          onError(error) {
+            showFieldErrors(form, error, t);
+            scrollToError(error.body?.fields ?? {});
+          },
+        },
+      ),
+    scrollToError,
   );
 
   function loadLatest(): void {
@@ -98,35 +107,41 @@ export function ChurchForm({ church }: { church?: StaffChurch }): ReactNode {
     <Screen
       title={t(church ? 'staff.form.editTitle' : 'staff.form.newTitle')}
       subtitle={church && getName(church, language)}
+      scrollRef={scrollRef}
       footer={
-        <>
-          {Object.keys(errors).length > 0 && !write.error && (
-            <Banner
-              tone="danger"
-              message={t('errors.codes.validation_failed')}
-            />
-          )}
-          <SaveBar
-            write={write}
-            onSave={saveChurch}
-            onLoadLatest={church && loadLatest}
-          />
-        </>
+        <SaveBar
+          write={write}
+          onSave={saveChurch}
+          onLoadLatest={church && loadLatest}
+        />
       }
     >
-      {church?.hidden && (
-        <Banner
-          icon={EyeOff}
-          title={t('staff.form.hiddenTitle')}
-          message={t('staff.form.hiddenMessage')}
+      <View ref={contentRef} collapsable={false} style={styles.sections}>
+        {church?.hidden && (
+          <Banner
+            icon={EyeOff}
+            title={t('staff.form.hiddenTitle')}
+            message={t('staff.form.hiddenMessage')}
+          />
+        )}
+        <View ref={registerSection('names')}>
+          <NameFields form={form} />
+        </View>
+        <View ref={registerSection('affiliation')}>
+          <AffiliationFields form={form} />
+        </View>
+        <PositionFields
+          form={form}
+          coordinatesRef={registerSection('coordinates')}
         />
-      )}
-      <NameFields form={form} />
-      <AffiliationFields form={form} />
-      <PositionFields form={form} />
-      <DuplicateWarning form={form} churchId={id} />
-      <AddressFields form={form} />
-      <ContactFields form={form} />
+        <DuplicateWarning form={form} churchId={id} />
+        <View ref={registerSection('address')}>
+          <AddressFields form={form} />
+        </View>
+        <View ref={registerSection('contacts')}>
+          <ContactFields form={form} />
+        </View>
+      </View>
       <Group>
         <Controller
           control={form.control}
@@ -161,10 +176,12 @@ export function ChurchForm({ church }: { church?: StaffChurch }): ReactNode {
         />
       )}
       <DiscardGuard
-        isDirty={isDirty}
+        isDirty={form.formState.isDirty}
         isFinished={isFinished}
         onFinish={leaveForm}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ sections: { gap: SPACING.xl } });

@@ -7,9 +7,10 @@ import {
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Banner, Group, Row, Text } from '../../components/ui';
 import { useServices } from '../../platform/services';
 import { createStyles } from '../../theme/createStyles';
@@ -24,7 +25,14 @@ import { useDevicePosition } from './useDevicePosition';
 /** About 0.1 m. */
 const COORDINATE_DECIMAL_COUNT = 6;
 
-export function PositionFields({ form }: ChurchFieldsProps): ReactNode {
+interface PositionFieldsProps extends ChurchFieldsProps {
+  coordinatesRef: Ref<View>;
+}
+
+export function PositionFields({
+  form,
+  coordinatesRef,
+}: PositionFieldsProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { MapView, places } = useServices();
@@ -130,7 +138,9 @@ export function PositionFields({ form }: ChurchFieldsProps): ReactNode {
           message={t(`staff.position.failures.${device.failure}`)}
         />
       )}
-      <CoordinateFields form={form} onBlur={showTypedPosition} />
+      <View ref={coordinatesRef}>
+        <CoordinateFields form={form} onBlur={showTypedPosition} />
+      </View>
       {isSearching && (
         <PlaceSearchSheet
           onChoose={place => {

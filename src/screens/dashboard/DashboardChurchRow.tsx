@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,12 +7,12 @@ import { StyleSheet, View } from 'react-native';
 import type { StaffChurchSummary } from '../../api/types';
 import { getName, getTownName } from '../../catalogue/names';
 import { ChurchBadges } from '../../components/staff/ChurchBadges';
-import { IconButton, Row } from '../../components/ui';
+import { Icon, IconButton, Row } from '../../components/ui';
 import { useLanguage } from '../../i18n/useLanguage';
 import { SPACING } from '../../theme/tokens';
 
 /** The row opens the times, which change most often; the pencil opens the details. */
-export const DashboardChurchRow = memo(function DashboardChurchRow({
+function ChurchActionsRow({
   church,
 }: {
   church: StaffChurchSummary;
@@ -27,7 +28,7 @@ export const DashboardChurchRow = memo(function DashboardChurchRow({
         <Row
           title={name}
           subtitle={getTownName(church, language)}
-          trailing={null}
+          trailing={<Icon glyph={CalendarDays} color="accent" />}
           onPress={() => navigation.navigate('ScheduleEditor', params)}
         >
           <ChurchBadges church={church} />
@@ -35,13 +36,15 @@ export const DashboardChurchRow = memo(function DashboardChurchRow({
       </View>
       <IconButton
         glyph={Pencil}
-        color="accent"
+        color="textSecondary"
         label={t('staff.dashboard.editChurch', { name })}
         onPress={() => navigation.navigate('ChurchForm', params)}
       />
     </View>
   );
-});
+}
+
+export const DashboardChurchRow = memo(ChurchActionsRow);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingEnd: SPACING.sm },

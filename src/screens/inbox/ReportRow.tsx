@@ -15,6 +15,11 @@ import { useStaffWrite } from '../../staff/useStaffWrite';
 import { GUTTER } from '../../theme/tokens';
 import { useNow } from '../../time/nowStore';
 
+/** A visitor may write in either language, so the text takes the direction of its first letter. */
+function isolateOwnDirection(text: string): string {
+  return `\u2068${text}\u2069`;
+}
+
 export function ReportRow({
   report,
 }: {
@@ -55,7 +60,7 @@ export function ReportRow({
             getTownName(church, text.language),
           ])}
         </Text>
-        <Text selectable>{report.message}</Text>
+        <Text selectable>{isolateOwnDirection(report.message)}</Text>
       </View>
       {resolvedAt ? (
         <Text variant="caption" color="textSecondary">

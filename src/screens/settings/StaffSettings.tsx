@@ -66,7 +66,7 @@ function AccountSettings(): ReactNode {
         message={t('auth.signOut.message')}
         confirmLabel={t('auth.signOut.action')}
         isDestructive
-        onConfirm={() => void signOut(services)}
+        onConfirm={() => signOut(services)}
         onCancel={() => setIsConfirming(false)}
       />
     </>

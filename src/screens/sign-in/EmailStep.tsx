@@ -71,7 +71,7 @@ export function EmailStep({
         autoCorrect={false}
         maxLength={MAX_LENGTHS.email}
         enterKeyHint="send"
-        onSubmitEditing={() => void requestCode()}
+        onSubmitEditing={() => requestCode()}
       />
       <Button
         variant="plain"

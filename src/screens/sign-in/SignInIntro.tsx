@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Illustration, Stack, Text, type IconGlyph } from '../../components/ui';
+import { STAFF_SIZES } from '../../theme/staffSizes';
 import { useTheme } from '../../theme/theme';
 
 interface SignInIntroProps {
@@ -15,9 +16,11 @@ export function SignInIntro({
   message,
 }: SignInIntroProps): ReactNode {
   const { isLargeText } = useTheme();
+  const isWindowTall =
+    useWindowDimensions().height >= STAFF_SIZES.minIllustratedWindowHeight;
   return (
     <Stack gap="sm" style={styles.intro}>
-      {!isLargeText && <Illustration glyph={icon} />}
+      {isWindowTall && !isLargeText && <Illustration glyph={icon} />}
       <Text role="heading" variant="heading" isCentered>
         {title}
       </Text>

@@ -38,7 +38,7 @@ test('a new church goes on to its schedule', async () => {
   await pressControl('Save');
 
   expect(
-    await screen.findByRole('heading', { name: 'Schedule' }),
+    await screen.findByRole('button', { name: 'Add a weekly time' }),
   ).toBeOnTheScreen();
 });
 

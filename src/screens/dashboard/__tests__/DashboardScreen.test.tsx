@@ -84,7 +84,7 @@ test('a row opens the Schedule Editor', async () => {
   await pressControl('Saint George');
 
   expect(
-    await screen.findByRole('heading', { name: 'Schedule' }),
+    await screen.findByRole('button', { name: 'Add a weekly time' }),
   ).toBeOnTheScreen();
 });
 

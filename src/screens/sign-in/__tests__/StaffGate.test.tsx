@@ -10,14 +10,18 @@ import {
 
 const UNAUTHENTICATED = createErrorReply(401, 'unauthenticated');
 
+const SIGN_IN_ROUTES = {
+  'POST /auth/request': { status: 202 },
+  'POST /auth/verify': { body: { token: 'new-token' } },
+};
+
 async function saveWithExpiredToken() {
   const app = await renderStaffScreen(
     { name: 'ChurchForm', params: { churchId: SAINT_GEORGE.id } },
     {
       routes: {
         'PUT /churches/{id}': UNAUTHENTICATED,
-        'POST /auth/request': { status: 202 },
-        'POST /auth/verify': { body: { token: 'new-token' } },
+        ...SIGN_IN_ROUTES,
       },
     },
   );
@@ -83,4 +87,22 @@ test('an offline launch recovers when the connection returns', async () => {
   await app.setConnected(true);
 
   expect(await screen.findByText('Saint Rafqa')).toBeOnTheScreen();
+});
+
+test('another account does not see the cached churches', async () => {
+  const app = await renderStaffScreen(
+    { name: 'Dashboard' },
+    { routes: SIGN_IN_ROUTES },
+  );
+  await screen.findByText('Saint Rafqa');
+  const { routes } = app.fakeServer;
+  routes['GET /auth/me'] = UNAUTHENTICATED;
+  await app.advanceMinutes(1);
+  await screen.findByRole('heading', { name: 'You have been signed out' });
+  routes['GET /auth/me'] = { body: buildStaffUser({ id: 'other-user' }) };
+  routes['GET /staff/churches'] = createErrorReply(500, 'internal_error');
+
+  await signInAgain();
+
+  expect(await screen.findByText('This page did not load')).toBeOnTheScreen();
 });
