@@ -8,6 +8,7 @@ import {
 import { ApiError } from '../errors/api-error.js';
 import { describeError } from '../errors/describe-error.js';
 import { TrafficConditionsService } from '../traffic/traffic-conditions.service.js';
+import { CachingSnapper } from './graph/caching-snapper.js';
 import { MetricCalculator } from './metric-calculator.js';
 import { RoadNetworkService } from './road-network.service.js';
 import { HierarchySearch } from './search/hierarchy-search.js';
@@ -36,7 +37,11 @@ export class RoutesService implements OnApplicationBootstrap, OnModuleDestroy {
     const { network, snapper } = this.roadNetwork.getLoadedNetwork();
     const calculator = new MetricCalculator(network);
     this.calculator = calculator;
-    this.router = new Router(network.graph, snapper);
+    this.router = new Router(
+      network.graph,
+      snapper,
+      new CachingSnapper(snapper),
+    );
     await this.refreshWeighting(calculator);
     this.refreshTimer = setInterval(() => {
       this.pendingRefresh ??= this.refreshWeighting(calculator)

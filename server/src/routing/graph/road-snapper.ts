@@ -27,13 +27,17 @@ export interface RoadPosition {
   accessDistanceM: number;
 }
 
+export interface PositionSnapper {
+  snapPosition(position: Coordinates): RoadPosition | null;
+}
+
 function getAngleBetween(bearing: number, otherBearing: number): number {
   const difference = Math.abs(bearing - otherBearing) % 360;
   return Math.min(difference, 360 - difference);
 }
 
 /** Maps coordinates to the road graph. */
-export class RoadSnapper {
+export class RoadSnapper implements PositionSnapper {
   private readonly points: Points;
   private readonly projection: Projection;
   private readonly lines: Int32Array;

@@ -6,7 +6,7 @@ import {
   getEdge,
   type RoadGraph,
 } from '../graph/road-graph.js';
-import type { RoadPosition, RoadSnapper } from '../graph/road-snapper.js';
+import type { PositionSnapper, RoadPosition } from '../graph/road-snapper.js';
 import type { OneToManySearch, Source } from './one-to-many-search.js';
 import {
   addCosts,
@@ -58,7 +58,8 @@ export class Router {
 
   constructor(
     graph: RoadGraph,
-    private readonly snapper: RoadSnapper,
+    private readonly originSnapper: PositionSnapper,
+    private readonly destinationSnapper = originSnapper,
   ) {
     this.arcs = graph.arcs;
     this.arcsByEdge = buildAdjacency(countEdges(graph), graph.arcs.edges);
@@ -70,12 +71,12 @@ export class Router {
     destinations: Coordinates[],
     weighting: Weighting,
   ): (Route | null)[] {
-    const start = this.snapper.snapPosition(origin);
+    const start = this.originSnapper.snapPosition(origin);
     if (!start) return destinations.map(() => null);
     weighting.search.setSources(this.listSources(start, weighting));
 
     return destinations.map(destination => {
-      const end = this.snapper.snapPosition(destination);
+      const end = this.destinationSnapper.snapPosition(destination);
       const cost = end && this.findRoadCost(start, end, weighting);
       return cost && toRoute(cost, start.accessDistanceM + end.accessDistanceM);
     });
