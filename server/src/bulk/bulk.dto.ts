@@ -42,6 +42,7 @@ export const copyPreviewSchema = z
     addedRuleCount: integerField,
     deletedRuleCount: integerField,
     deletedExceptionCount: integerField,
+    deletionChurchCount: integerField,
     deletions: z
       .array(z.object({ churchId: uuidField, rules: z.array(ruleSchema) }))
       .describe('The first 100 churches that lose a rule.'),

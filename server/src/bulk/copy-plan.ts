@@ -91,14 +91,15 @@ export function getPlanDigest(plans: ChurchCopyPlan[]): string {
 }
 
 export function createCopyPreview(plans: ChurchCopyPlan[]): CopyPreview {
+  const deletingPlans = plans.filter(plan => plan.deletedRules.length > 0);
   return {
     digest: getPlanDigest(plans),
     changedChurchCount: plans.length,
     addedRuleCount: plans.flatMap(plan => plan.addedRules).length,
     deletedRuleCount: plans.flatMap(plan => plan.deletedRules).length,
     deletedExceptionCount: plans.flatMap(plan => plan.deletedExceptions).length,
-    deletions: plans
-      .filter(plan => plan.deletedRules.length > 0)
+    deletionChurchCount: deletingPlans.length,
+    deletions: deletingPlans
       .slice(0, MAX_PREVIEW_CHURCH_COUNT)
       .map(plan => ({ churchId: plan.church.id, rules: plan.deletedRules })),
   };

@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { dumpTables } from '../support/fixtures.js';
 import { listOperations, parseRoute } from '../support/openapi.js';
 import { type ApiClient, setUpTestServer } from '../support/test-server.js';
+import { BULK_ROUTES } from './bulk-routes.js';
 import {
   insertRecords,
   type RecordIds,
@@ -20,6 +21,8 @@ class UndeclaredController {
 
 @Module({ controllers: [UndeclaredController] })
 class UndeclaredModule {}
+
+const ROUTES = [...STAFF_ROUTES, ...BULK_ROUTES];
 
 const server = setUpTestServer({ imports: [UndeclaredModule] });
 
@@ -71,7 +74,7 @@ function callRoute(
   return api[method](path).query(query).send(buildBody?.(ids));
 }
 
-describe.each(STAFF_ROUTES)('$route', route => {
+describe.each(ROUTES)('$route', route => {
   const refusedCallers = CALLERS.filter(
     caller => caller.refusals[route.access],
   );
@@ -108,7 +111,7 @@ it('has a table row for every staff and admin route of openapi.json', () => {
     .filter(({ access }) => access === 'staff' || access === 'admin')
     .map(({ route }) => route);
 
-  expect(STAFF_ROUTES.map(({ route }) => route).sort()).toEqual(
+  expect(ROUTES.map(({ route }) => route).sort()).toEqual(
     expectedRoutes.sort(),
   );
 });

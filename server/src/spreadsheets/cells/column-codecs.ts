@@ -1,4 +1,4 @@
-import { parseDecimal, type Season } from '@naqous/domain';
+import type { Season } from '@naqous/domain';
 import { normalizePhone } from '../../validation/phone.js';
 import type { SheetLanguage, ValueColumn } from '../columns.js';
 import { cleanCellText } from './cell-text.js';
@@ -10,6 +10,7 @@ import {
   serviceLanguageCodec,
 } from './choices.js';
 import { CellError, type Codec } from './codec.js';
+import { parseCoordinate } from './coordinate.js';
 import { dateCodec, yearlyDayCodec } from './dates.js';
 import { durationCodec, timeCodec } from './time.js';
 import {
@@ -26,16 +27,12 @@ const COORDINATE_DECIMALS = 6;
 const textCodec: Codec<string> = { parse: text => text, format: cleanCellText };
 
 const phoneCodec: Codec<string> = {
-  // Excel drops the leading zero or plus sign of a number, and may add ".0".
-  parse: text =>
-    normalizePhone(text.replace(/^(\d+)\.0$/, '$1')) ??
-    new CellError('invalid_phone'),
+  parse: text => normalizePhone(text) ?? new CellError('invalid_phone'),
   format: phone => phone,
 };
 
 const coordinateCodec: Codec<number> = {
-  parse: text =>
-    parseDecimal(text.replace(/°$/, '')) ?? new CellError('invalid_number'),
+  parse: text => parseCoordinate(text) ?? new CellError('invalid_number'),
   format: degrees => String(Number(degrees.toFixed(COORDINATE_DECIMALS))),
 };
 
@@ -77,7 +74,12 @@ export function parseCell(
   text: string,
   language: SheetLanguage,
 ): unknown {
-  return CODECS[column].parse(text, language);
+  const codec = CODECS[column];
+  // Some programs write every number with a fraction: 3123456.0.
+  return codec.parse(
+    codec === textCodec ? text : text.replace(/^(\d+)[.,]0$/, '$1'),
+    language,
+  );
 }
 
 export function formatCell(

@@ -1,5 +1,6 @@
-import { getDistanceM, normalizeText, parseDecimal } from '@naqous/domain';
+import { getDistanceM, isInLebanonBounds, normalizeText } from '@naqous/domain';
 import type { ChurchRow } from '../../database/schema/index.js';
+import { parseCoordinate } from '../cells/coordinate.js';
 import { parseRecordReference } from '../cells/record-reference.js';
 import { type Cells, CHURCH_COLUMNS } from '../columns.js';
 import type { GroupingDirectory } from '../grouping-directory.js';
@@ -27,10 +28,10 @@ type Position = Pick<ChurchRow, 'lat' | 'lon'>;
 
 function readPosition({ lat = '', lon = '' }: Cells): Position | null {
   const position = {
-    lat: parseDecimal(lat) ?? NaN,
-    lon: parseDecimal(lon) ?? NaN,
+    lat: parseCoordinate(lat) ?? NaN,
+    lon: parseCoordinate(lon) ?? NaN,
   };
-  return Number.isNaN(position.lat + position.lon) ? null : position;
+  return isInLebanonBounds(position) ? position : null;
 }
 
 function toPositionKey(position: Position | null): string | null {

@@ -106,12 +106,12 @@ function readGroupingId(
 function findTownPosition(
   { sheet, places }: PlanningContext,
   cells: RecordCells,
-): ColumnValues {
+): ColumnValues | null {
   const townColumn = cells.getText('town') ? 'town' : 'townAr';
   const place = findExactPlace(places, cells.getText(townColumn) ?? '');
   if (!place) {
     cells.addError('position_required', 'lat');
-    return {};
+    return null;
   }
   sheet.addWarning(
     'approximate_position',
@@ -125,13 +125,15 @@ function planCreation(
   context: PlanningContext,
   cells: RecordCells,
 ): ChurchPlan | null {
-  const hasCoordinates = cells.getText('lat') ?? cells.getText('lon');
-  const fields = cells.validate(churchFieldsSchema, {
+  const values = {
     published: context.isPublishedByDefault,
     groupingId: readGroupingId(context, cells, null),
     ...cells.readEdits(),
-    ...(hasCoordinates ? {} : findTownPosition(context, cells)),
-  });
+  };
+  const hasCoordinates = cells.getText('lat') ?? cells.getText('lon');
+  const position = hasCoordinates ? {} : findTownPosition(context, cells);
+  const fields =
+    position && cells.validate(churchFieldsSchema, { ...values, ...position });
   return (
     fields && {
       id: randomUUID(),

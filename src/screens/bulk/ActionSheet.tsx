@@ -1,0 +1,55 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import FolderInput from 'lucide-react-native/icons/folder-input';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Group, Row, Sheet } from '../../components/ui';
+import { AssignGroupingForm } from './AssignGroupingForm';
+import type { ActionProps, BulkAction } from './bulkAction';
+import { CopyTimetableForm } from './CopyTimetableForm';
+import { PublicationForm } from './PublicationForm';
+
+const ACTIONS = [
+  { name: 'assign', icon: FolderInput },
+  { name: 'copy', icon: CalendarPlus },
+  { name: 'publish', icon: Eye },
+  { name: 'unpublish', icon: EyeOff },
+] as const;
+
+/** One sheet holds the list of actions and then the chosen form, since iOS shows one modal at a time. */
+export function ActionSheet({
+  onClose,
+  ...actionProps
+}: ActionProps & { onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const [action, setAction] = useState<BulkAction | null>(null);
+  return (
+    <Sheet
+      isVisible
+      title={t(action ? `bulk.actions.${action}.title` : 'bulk.actions.choose')}
+      subtitle={t('bulk.actions.selected', {
+        count: actionProps.churchIds.length,
+      })}
+      onClose={onClose}
+    >
+      {action === null && (
+        <Group>
+          {ACTIONS.map(({ name, icon }) => (
+            <Row
+              key={name}
+              icon={icon}
+              title={t(`bulk.actions.${name}.title`)}
+              onPress={() => setAction(name)}
+            />
+          ))}
+        </Group>
+      )}
+      {action === 'assign' && <AssignGroupingForm {...actionProps} />}
+      {action === 'copy' && <CopyTimetableForm {...actionProps} />}
+      {(action === 'publish' || action === 'unpublish') && (
+        <PublicationForm action={action} {...actionProps} />
+      )}
+    </Sheet>
+  );
+}
