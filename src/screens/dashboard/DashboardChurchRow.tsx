@@ -9,6 +9,7 @@ import { getName, getTownName } from '../../catalogue/names';
 import { ChurchBadges } from '../../components/staff/ChurchBadges';
 import { Icon, IconButton, Row } from '../../components/ui';
 import { useLanguage } from '../../i18n/useLanguage';
+import { useTheme } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 
 /** The row opens the times, which change most often; the pencil opens the details. */
@@ -19,6 +20,7 @@ function ChurchActionsRow({
 }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { isLargeText } = useTheme();
   const navigation = useNavigation();
   const name = getName(church, language);
   const params = { churchId: church.id };
@@ -28,7 +30,9 @@ function ChurchActionsRow({
         <Row
           title={name}
           subtitle={getTownName(church, language)}
-          trailing={<Icon glyph={CalendarDays} color="accent" />}
+          trailing={
+            !isLargeText && <Icon glyph={CalendarDays} color="accent" />
+          }
           onPress={() => navigation.navigate('ScheduleEditor', params)}
         >
           <ChurchBadges church={church} />
