@@ -14,6 +14,7 @@ import { ApiErrorFilter } from '../errors/api-error.filter.js';
 import type { Settings } from '../settings/settings.js';
 import { createValidationPipe } from '../validation/validation.pipe.js';
 import { registerBodyLimits } from './body-limit.js';
+import { registerCacheControl } from './cache-control.js';
 import { registerDraining } from './draining.js';
 import { registerRequestLog } from './request-log.js';
 
@@ -38,6 +39,7 @@ export async function createApp(
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
   });
   registerBodyLimits(adapter.getInstance());
+  registerCacheControl(adapter.getInstance());
   registerDraining(adapter.getInstance());
   registerRequestLog(adapter.getInstance());
   const app = await NestFactory.create<NestFastifyApplication>(

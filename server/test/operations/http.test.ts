@@ -46,6 +46,10 @@ describe('a request', () => {
     expect(server.logLines.join()).not.toContain('Maghdouche');
   });
 
+  it('is never answered from an HTTP cache', async () => {
+    await server.visitor.get('/catalogue').expect('cache-control', 'no-store');
+  });
+
   it('gets security headers', async () => {
     await server.visitor
       .get('/health')
