@@ -12,7 +12,7 @@ import { createAdminOptions, pressButton } from '../staffSteps';
 const screen = { name: 'Spreadsheet' } as const;
 const FILE_TEXT = [
   'Name,Name (Arabic),Town,Town (Arabic),Grouping,Days,Time,Week of month',
-  'Saint Rita,القديسة ريتا,Sarba,صربا,Sarba,Sun,10:30,',
+  'Saint Rita,القديسة ريتا,Jounieh,جونيه,Jounieh,Sun,10:30,',
   ',,,,,Fri,6:30 pm,first',
 ].join('\n');
 

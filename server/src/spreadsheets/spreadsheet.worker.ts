@@ -7,8 +7,14 @@ import { exportSpreadsheet } from './export/export-spreadsheet.js';
 import { importSpreadsheet } from './import/import-spreadsheet.js';
 import type { WorkerInput, WorkerReply } from './spreadsheet-job.js';
 
+/** Planning a large file keeps its transaction idle for longer than a request's may be. */
+const JOB_DATABASE_TIMEOUT_MS = 300_000;
+
 const { settings, job } = workerData as WorkerInput;
-const database = new DatabaseService(settings);
+const database = new DatabaseService({
+  ...settings,
+  databaseTimeoutMs: JOB_DATABASE_TIMEOUT_MS,
+});
 
 let reply: WorkerReply<unknown>;
 try {

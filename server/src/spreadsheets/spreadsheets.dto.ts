@@ -79,7 +79,9 @@ export const importReportSchema = z
     unchangedChurchCount: integerField,
     createdRuleCount: integerField,
     updatedRuleCount: integerField,
-    churches: z.array(churchChangeSchema),
+    churches: z
+      .array(churchChangeSchema)
+      .describe('What would be created or changed; empty once applied.'),
     errorCount: integerField,
     errors: z.array(issueSchema),
     warningCount: integerField,

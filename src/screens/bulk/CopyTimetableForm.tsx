@@ -18,7 +18,9 @@ import { BULK_TIMEOUT_MS, type ActionProps } from './bulkAction';
 import { CopyPreview } from './CopyPreview';
 import { SourceChurchField } from './SourceChurchField';
 
-const MODES = ['add', 'replace'] as const;
+type CopyMode = Schemas['TimetableCopy']['mode'];
+
+const MODES: CopyMode[] = ['add', 'replace'];
 
 export function CopyTimetableForm({
   churchIds,
@@ -28,7 +30,7 @@ export function CopyTimetableForm({
   const { t } = useTranslation();
   const { api } = useServices();
   const [sourceChurchId, setSourceChurchId] = useState<string | null>(null);
-  const [mode, setMode] = useState<Schemas['TimetableCopy']['mode']>('add');
+  const [mode, setMode] = useState<CopyMode>('add');
   const copy = { churchIds, sourceChurchId: sourceChurchId ?? '', mode };
 
   const query = useStaffQuery(
@@ -59,7 +61,7 @@ export function CopyTimetableForm({
         onChange={setSourceChurchId}
       />
       <Field label={t('bulk.actions.copy.mode')}>
-        <SegmentedControl
+        <SegmentedControl<CopyMode>
           accessibilityLabel={t('bulk.actions.copy.mode')}
           options={MODES.map(value => ({
             value,
@@ -81,7 +83,7 @@ export function CopyTimetableForm({
           message={describeError(query.error, t)}
           action={{
             label: t('common.retry'),
-            onPress: () => void query.refetch(),
+            onPress: () => query.refetch(),
           }}
         />
       )}

@@ -32,7 +32,7 @@ export function DownloadGroup(): ReactNode {
   return (
     <Stack gap="sm">
       <SectionTitle>{t('bulk.spreadsheet.download')}</SectionTitle>
-      <SegmentedControl
+      <SegmentedControl<FileRequest['format']>
         accessibilityLabel={t('bulk.spreadsheet.format')}
         options={[
           { value: 'xlsx', label: t('bulk.spreadsheet.formats.xlsx') },

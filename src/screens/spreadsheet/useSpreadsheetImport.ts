@@ -90,7 +90,7 @@ export function useSpreadsheetImport(): SpreadsheetImport {
     checkError: check.error,
     report: write.data ?? check.data,
     write,
-    pickFile: () => void pickAndCheckFile().catch(showReadFailure),
+    pickFile: () => pickAndCheckFile().catch(showReadFailure),
     checkAgain: () => file && check.mutate(file),
     confirm: () => file && write.mutate(file),
     reset,

@@ -80,11 +80,11 @@ export class ChurchMatcher {
         groupingIds: [stored.groupingId],
       };
       this.candidatesById.set(stored.id, candidate);
-      this.indexCandidate(
-        candidate,
-        stored,
-        stored.positionAccuracy === 'exact' ? stored : null,
-      );
+      // An approximate position is shared by a town's churches, so the town identifies them instead.
+      const isLocatedByTown =
+        stored.positionAccuracy === 'approximate' &&
+        Boolean(stored.town || stored.townAr);
+      this.indexCandidate(candidate, stored, isLocatedByTown ? null : stored);
     }
   }
 

@@ -50,7 +50,7 @@ function formatChurch({
 /** Words a report without errors for the CLI. A dry run also lists each change. */
 export function formatReport(report: ImportReport): string {
   return [
-    ...(report.isApplied ? [] : report.churches.flatMap(formatChurch)),
+    ...report.churches.flatMap(formatChurch),
     ...report.warnings.map(warning => `Warning: ${formatIssue(warning)}`),
     `Churches: ${report.createdChurchCount} new (${report.createdDraftCount} as drafts), ${report.updatedChurchCount} changed, ${report.unchangedChurchCount} unchanged`,
     `Times: ${report.createdRuleCount} new, ${report.updatedRuleCount} changed`,

@@ -84,7 +84,7 @@ export function createImportReport(
     unchangedChurchCount: plans.length - changedPlans.length,
     createdRuleCount,
     updatedRuleCount: rulePlans.length - createdRuleCount,
-    churches: changedPlans
+    churches: (isApplied ? [] : changedPlans)
       .slice(0, maxListLength)
       .map(plan => describeChurch(plan, language)),
     errorCount: errors.length,

@@ -3,11 +3,7 @@ import type { z } from 'zod';
 import type { VersionedRecord } from '../../database/records.js';
 import { toFieldErrors } from '../../validation/field-errors.js';
 import { CellError } from '../cells/codec.js';
-import {
-  type ColumnValues,
-  formatCell,
-  parseCell,
-} from '../cells/column-codecs.js';
+import { type ColumnValues, formatCell } from '../cells/column-codecs.js';
 import { parseRecordReference } from '../cells/record-reference.js';
 import { type Column, getHeader, type ValueColumn } from '../columns.js';
 import { ISSUE_MESSAGES, type IssueCode } from '../issues.js';
@@ -78,7 +74,7 @@ export class RecordCells {
       const value =
         text === storedText
           ? stored[column]
-          : text && parseCell(column, text, this.sheet.language);
+          : text && this.sheet.parseValue(column, text);
       if (value instanceof CellError) {
         this.addError(value.code, column, value.detail);
       } else if (this.formatValue(column, value) !== storedText) {

@@ -1,10 +1,12 @@
 import { cleanCellText, removeFormulaGuard } from '../cells/cell-text.js';
+import { parseCell } from '../cells/column-codecs.js';
 import {
   type Cells,
   type Column,
   findColumn,
   getHeader,
   type SheetLanguage,
+  type ValueColumn,
 } from '../columns.js';
 import { findHeaderIndex, type Table, toColumnLetter } from '../files/table.js';
 import { FileError, type Issue, type IssueCode } from '../issues.js';
@@ -24,6 +26,7 @@ export class Sheet {
   private readonly headers: string[];
   private readonly columnsByIndex: (Column | undefined)[];
   private readonly refusedCells = new Set<string>();
+  private readonly parsedValues = new Map<string, unknown>();
 
   /** `language` is that of the report, whatever the file's own. */
   constructor(
@@ -44,6 +47,15 @@ export class Sheet {
 
   hasColumn(column: Column): boolean {
     return this.columnsByIndex.includes(column);
+  }
+
+  /** Parses each distinct text once, since days, times and types repeat on most rows. */
+  parseValue(column: ValueColumn, text: string): unknown {
+    const cacheKey = `${column}:${text}`;
+    if (!this.parsedValues.has(cacheKey)) {
+      this.parsedValues.set(cacheKey, parseCell(column, text, this.language));
+    }
+    return this.parsedValues.get(cacheKey);
   }
 
   /** Keeps only the first error of a cell, since later ones follow from it. */
