@@ -28,6 +28,7 @@ describe('getCarRoad', () => {
     [{}, true, true],
     [{ oneway: 'yes' }, true, false],
     [{ oneway: '-1' }, false, true],
+    [{ oneway: 'no', 'oneway:motor_vehicle': 'yes' }, true, false],
     [{ junction: 'roundabout' }, true, false],
     [{ highway: 'motorway' }, true, false],
     [{ highway: 'motorway', oneway: 'no' }, true, true],

@@ -1,37 +1,11 @@
-import type { Coordinates } from '@naqous/domain';
 import { describe, expect, it } from 'vitest';
-import type { RoadSource } from '../../src/routing/import/read-road-source.js';
 import { buildRoadNetwork } from '../../src/routing/road-network.js';
-import type { Route } from '../../src/routing/search/router.js';
-import type { TrafficConditions } from '../../src/traffic/compute-edge-costs.js';
-import { createEdgeCosts, createRouters } from './support/create-routers.js';
+import { findDistanceKm, findRoute } from './support/find-route.js';
 import {
-  createRestriction,
   createRoadSource,
   createWay,
   getPosition,
 } from './support/road-sources.js';
-
-function findRoute(
-  source: RoadSource,
-  origin: Coordinates,
-  destination: Coordinates,
-  conditions?: Partial<TrafficConditions>,
-): Route | null {
-  const network = buildRoadNetwork(source);
-  return createRouters(
-    network,
-    createEdgeCosts(network, conditions),
-  ).findRoutes(origin, [destination])[0];
-}
-
-/** Rounded to 100 m, which hides the grid's projection error. */
-function findDistanceKm(
-  ...parameters: Parameters<typeof findRoute>
-): number | null {
-  const route = findRoute(...parameters);
-  return route && Math.round(route.distanceM / 100) / 10;
-}
 
 describe('snapping', () => {
   const straightRoad = createRoadSource([createWay(1, [0, 40])]);
@@ -50,6 +24,32 @@ describe('snapping', () => {
     expect(
       findDistanceKm(oneWayLoop, getPosition(0.7, 0), getPosition(0.2, 0)),
     ).toBe(3.5);
+  });
+
+  // Both roads are equally near a position outside their common corner.
+  describe.each([
+    ['lower', 1],
+    ['higher', 3],
+  ])('at a corner of a one-way road with the %s way id', (_order, wayId) => {
+    const twoWayRoad = createWay(2, [10, 11, 1, 0]);
+    const outsideCorner = getPosition(-0.3, -0.4);
+    const onTwoWayRoad = getPosition(0, 0.5);
+
+    it('may leave by the other road', () => {
+      const source = createRoadSource([
+        createWay(wayId, [0, 10], { oneway: 'yes' }),
+        twoWayRoad,
+      ]);
+      expect(findDistanceKm(source, outsideCorner, onTwoWayRoad)).toBe(1);
+    });
+
+    it('may arrive by the other road', () => {
+      const source = createRoadSource([
+        createWay(wayId, [10, 0], { oneway: 'yes' }),
+        twoWayRoad,
+      ]);
+      expect(findDistanceKm(source, onTwoWayRoad, outsideCorner)).toBe(1);
+    });
   });
 
   it('counts the distance to the road at both ends', () => {
@@ -121,89 +121,6 @@ describe('car profile', () => {
     expect(() => buildRoadNetwork(source)).toThrow(
       'no connected, drivable roads',
     );
-  });
-});
-
-describe('turn restrictions', () => {
-  // A crossroads at node 11, with arms of 1 km to the west, east and north.
-  const [WEST, EAST, NORTH, SOUTH] = [1, 2, 3, 4];
-  const ways = [
-    createWay(WEST, [1, 11]),
-    createWay(EAST, [11, 21]),
-    createWay(NORTH, [11, 12]),
-    createWay(SOUTH, [11, 10]),
-  ];
-  const onWestArm = getPosition(0.5, 1);
-  const onEastArm = getPosition(1.5, 1);
-  const onNorthArm = getPosition(1, 1.5);
-  const restrict = (
-    ...parameters: Parameters<typeof createRestriction>
-  ): RoadSource =>
-    createRoadSource(ways, {
-      restrictions: [createRestriction(...parameters)],
-    });
-  const noLeftTurn = restrict({ restriction: 'no_left_turn' }, WEST, 11, NORTH);
-  const onlyStraightOn = restrict(
-    { restriction: 'only_straight_on' },
-    WEST,
-    11,
-    EAST,
-  );
-
-  it('avoids a prohibited turn', () => {
-    expect(findDistanceKm(noLeftTurn, onWestArm, onNorthArm)).toBe(3);
-  });
-
-  it('allows the same exit from another road', () => {
-    expect(findDistanceKm(noLeftTurn, onEastArm, onNorthArm)).toBe(1);
-  });
-
-  it('allows a mandatory turn', () => {
-    expect(findDistanceKm(onlyStraightOn, onWestArm, onEastArm)).toBe(1);
-  });
-
-  it('avoids every exit but the mandatory one', () => {
-    expect(findDistanceKm(onlyStraightOn, onWestArm, onNorthArm)).toBe(3);
-  });
-
-  it.each([
-    { restriction: 'no_left_turn', except: 'bicycle;motorcar' },
-    { 'restriction:hgv': 'no_left_turn' },
-  ])('ignores %j', tags => {
-    expect(
-      findDistanceKm(restrict(tags, WEST, 11, NORTH), onWestArm, onNorthArm),
-    ).toBe(1);
-  });
-
-  it('ignores a mandatory turn into a way that the extract lacks', () => {
-    const source = restrict({ restriction: 'only_right_turn' }, WEST, 11, 99);
-    expect(findDistanceKm(source, onWestArm, onNorthArm)).toBe(1);
-  });
-
-  describe('with a via way', () => {
-    const BEYOND_EAST = 5;
-    const source = createRoadSource(
-      [...ways, createWay(BEYOND_EAST, [21, 22]), createWay(6, [21, 31])],
-      {
-        restrictions: [
-          createRestriction(
-            { restriction: 'no_left_turn' },
-            WEST,
-            [EAST],
-            BEYOND_EAST,
-          ),
-        ],
-      },
-    );
-    const destination = getPosition(2, 1.5);
-
-    it('avoids the whole sequence', () => {
-      expect(findDistanceKm(source, onWestArm, destination)).toBe(4);
-    });
-
-    it('allows its last turn after another approach', () => {
-      expect(findDistanceKm(source, onNorthArm, destination)).toBe(2);
-    });
   });
 });
 

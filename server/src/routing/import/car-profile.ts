@@ -65,6 +65,12 @@ const PASSABLE_BARRIERS = new Set([
   'kerb',
 ]);
 
+/** Returns the value of `key:<car mode>`, or else of `key`. */
+export function getCarTag(tags: OsmTags, key: string): string | undefined {
+  const mode = CAR_MODES.find(name => tags[`${key}:${name}`] !== undefined);
+  return tags[mode === undefined ? key : `${key}:${mode}`];
+}
+
 /** Returns undefined when no access tag applies to cars. */
 function getCarAccess(tags: OsmTags): boolean | undefined {
   const key = [...CAR_MODES, 'access'].find(mode => tags[mode] !== undefined);
@@ -79,7 +85,7 @@ function getOneway(tags: OsmTags): string {
     tags.highway === 'motorway' ||
     tags.junction === 'roundabout' ||
     tags.junction === 'circular';
-  return tags.oneway ?? (isImplied ? 'yes' : 'no');
+  return getCarTag(tags, 'oneway') ?? (isImplied ? 'yes' : 'no');
 }
 
 function getMaxSpeedKmh({ maxspeed = '', highway = '' }: OsmTags): number {

@@ -1,18 +1,23 @@
 import type { OsmPoint } from '../../osm/select-osm-features.js';
-import { CAR_MODES } from './car-profile.js';
+import { CAR_MODES, getCarTag } from './car-profile.js';
 import type { RoadSource } from './read-road-source.js';
 import { type DirectedEdge, isUTurn } from './split-ways.js';
 
 type Restriction = RoadSource['restrictions'][number];
 type Path = DirectedEdge[];
 
+/** Excludes values such as `give_way` and `no_right_turn_on_red`. */
+const KIND_PATTERN = /^(no|only)_(\w+_turn|straight_on|entry|exit)$/;
+
 /** Returns a value such as `no_left_turn`, or undefined if cars are exempt. */
 function getCarRestrictionKind({ tags }: Restriction): string | undefined {
   const exemptModes = tags.except?.split(';').map(mode => mode.trim()) ?? [];
   if (CAR_MODES.some(mode => exemptModes.includes(mode))) return undefined;
-  return [...CAR_MODES.map(mode => `restriction:${mode}`), 'restriction']
-    .map(key => tags[key])
-    .find(kind => kind !== undefined);
+  // Older relations name the mode in their type: `type=restriction:hgv`.
+  const typeMode = tags.type?.split(':')[1];
+  if (typeMode !== undefined && !CAR_MODES.includes(typeMode)) return undefined;
+  const kind = getCarTag(tags, 'restriction');
+  return kind !== undefined && KIND_PATTERN.test(kind) ? kind : undefined;
 }
 
 function getMemberIds(

@@ -20,6 +20,7 @@ const ACCESS_SPEED_MPS = 20 / 3.6;
 /** The share of a route's road distance that needs live speeds to be 'live'. */
 const MIN_LIVE_SHARE = 0.5;
 const DIRECTIONS = [true, false];
+const ZERO_COST: PathCost = { durationS: 0, distanceM: 0, liveDistanceM: 0 };
 
 export interface Route {
   distanceM: number;
@@ -88,12 +89,17 @@ export class Router {
     for (const isForward of DIRECTIONS) {
       const edge = getEdge(start.segment, isForward);
       if (offsets[edge] === offsets[edge + 1]) continue;
-      const remainingShare = 1 - getEdgeFraction(start, isForward);
       // An edge's first arc is the one that assumes no earlier turn.
+      const firstArc = items[offsets[edge]];
+      const startFraction = getEdgeFraction(start, isForward);
       sources.push({
-        vertex: this.arcs.heads[items[offsets[edge]]],
-        cost: getPartialCost(edgeCosts, edge, remainingShare),
+        vertex: this.arcs.heads[firstArc],
+        cost: getPartialCost(edgeCosts, edge, 1 - startFraction),
       });
+      // A position on a junction may leave by any of its roads.
+      if (startFraction === 0) {
+        sources.push({ vertex: this.arcs.tails[firstArc], cost: ZERO_COST });
+      }
     }
     return sources;
   }
@@ -114,6 +120,12 @@ export class Router {
       if (start.segment === end.segment && directShare >= 0) {
         const directCost = getPartialCost(edgeCosts, edge, directShare);
         fastestCost = getFasterCost(fastestCost, directCost);
+      }
+
+      // A position on a junction may be reached by any of its roads.
+      if (endFraction === 1) {
+        const head = this.arcs.heads[items[offsets[edge]]];
+        fastestCost = getFasterCost(fastestCost, search.findCostTo(head));
       }
 
       const finalCost = getPartialCost(edgeCosts, edge, endFraction);

@@ -24,7 +24,7 @@ export function getPosition(eastKm: number, northKm: number): Coordinates {
 }
 
 /** Node id 21 lies 2 km east and 1 km north of node id 0. */
-export function getNodePosition(nodeId: number): Coordinates {
+function getNodePosition(nodeId: number): Coordinates {
   return getPosition(Math.floor(nodeId / 10), nodeId % 10);
 }
 

@@ -25,7 +25,7 @@ const ROADS = createRoadSource([
 ]);
 
 /** Routes 2 km eastward along the two-way road. */
-export async function fetchRoute(server: TestServer): Promise<Route> {
+async function fetchRoute(server: TestServer): Promise<Route> {
   const response = await server.visitor
     .post('/routes')
     .send({ origin: getPosition(1, 0), destinations: [getPosition(3, 0)] })
