@@ -40,7 +40,7 @@ function buildRoads(segments: WaySegment[]): {
 } {
   const rows: WaySegment[] = [];
   const segmentRoads = Int32Array.from(segments, segment => {
-    if (rows.at(-1)?.way !== segment.way) rows.push(segment);
+    if (rows.at(-1)?.way.id !== segment.way.id) rows.push(segment);
     return rows.length - 1;
   });
   const centres = rows.map(({ way }) => getCentroid(way.points));
