@@ -68,6 +68,14 @@ it.each(['en', 'ar'])(
   },
 );
 
+// App Store Connect refuses a build that links such an API without a text.
+it.each([
+  ['NSLocationAlwaysAndWhenInUseUsageDescription', 'the geolocation library'],
+  ['NSPhotoLibraryUsageDescription', 'react-native-share'],
+])('has %s for the API that %s links', key => {
+  expect(readPlist('Info.plist')).toHaveProperty(key);
+});
+
 it('permits the background refresh task', () => {
   expect(readPlist('Info.plist')).toMatchObject({
     UIBackgroundModes: ['fetch'],
