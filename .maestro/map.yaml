@@ -2,6 +2,8 @@ appId: org.naqous.app
 name: The map shows the bundled tiles and the pins
 ---
 - runFlow: subflows/launch-at-jounieh.yaml
+- scrollUntilVisible:
+    element: Map
 - tapOn: Map
 - assertVisible: © OpenStreetMap contributors
 - tapOn: Zoom out

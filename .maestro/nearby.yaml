@@ -3,7 +3,8 @@ name: Nearby churches have road times and open their week
 ---
 - runFlow: subflows/launch-at-jounieh.yaml
 - assertVisible: 'Near: .*'
-- assertVisible: '(Typical|Live) traffic.*'
+- scrollUntilVisible:
+    element: '(Typical|Live) traffic.*'
 - runFlow: subflows/open-nearest-church.yaml
 - scrollUntilVisible:
     element: 'Tomorrow.*'
