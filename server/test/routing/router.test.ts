@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { buildRoadNetwork } from '../../src/routing/road-network.js';
+import type { TrafficConditions } from '../../src/traffic/compute-edge-costs.js';
 import { findDistanceKm, findRoute } from './support/find-route.js';
 import {
   createRoadSource,
