@@ -1,14 +1,14 @@
 import { getFeast, hasSpecialTimes, type FeastCode } from '@naqous/domain';
-import { toSchedule, type Occurrence } from '../schedule/occurrence';
+import { toSchedule } from '../schedule/occurrence';
 import type { ChurchEntry } from './catalogue';
 
 /**
- * Returns the feast on the day of `occurrence` if the church has published no
+ * Returns the feast on `date` if the church has published no
  * times for it, so that the regular time may be wrong.
  */
 export function findUnconfirmedFeast(
   { church, denomination }: ChurchEntry,
-  { date }: Occurrence,
+  { date }: { date: string },
 ): FeastCode | null {
   const feast = getFeast(date, denomination);
   return feast && !hasSpecialTimes(toSchedule(church, denomination), date)

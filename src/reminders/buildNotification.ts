@@ -1,16 +1,16 @@
-import { getFeast, hasSpecialTimes } from '@naqous/domain';
 import type { ChurchEntry } from '../catalogue/catalogue';
+import { findUnconfirmedFeast } from '../catalogue/findUnconfirmedFeast';
 import { getName } from '../catalogue/names';
 import { joinDetails } from '../i18n/localizedText';
 import type { LocalNotification } from '../platform/notifications';
 import { getBeirutDate, getBeirutTime } from '../schedule/beirutTime';
-import { toSchedule } from '../schedule/occurrence';
 import {
   formatPreviousTime,
   getChangeReason,
 } from '../schedule/occurrenceDetails';
 import type { ScheduleText } from '../schedule/scheduleText';
 import type { PlannedSlot } from './planSlots';
+import type { ReminderSlot } from './reminder';
 
 const STALE_AFTER_MS = 24 * 60 * 60_000;
 
@@ -44,14 +44,14 @@ function formatTitle(
 }
 
 function formatFeastWarning(
-  date: string,
+  slot: ReminderSlot,
   { entry, text }: NotificationContext,
 ): string | null {
-  const feast = entry && getFeast(date, entry.denomination);
-  return feast &&
-    !hasSpecialTimes(toSchedule(entry.church, entry.denomination), date)
-    ? text.t('reminders.notification.feast', { feast: text.formatFeast(feast) })
-    : null;
+  const feast = entry && findUnconfirmedFeast(entry, slot);
+  return (
+    feast &&
+    text.t('reminders.notification.feast', { feast: text.formatFeast(feast) })
+  );
 }
 
 function formatStaleWarning({
@@ -79,7 +79,7 @@ export function buildNotification(
     occurrence
       ? getChangeReason(occurrence, text)
       : text.t('reminders.notification.checkTimes'),
-    slot.state === 'scheduled' && formatFeastWarning(slot.date, context),
+    slot.state === 'scheduled' && formatFeastWarning(slot, context),
     formatStaleWarning(context),
   ];
   return {

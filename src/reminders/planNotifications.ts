@@ -4,6 +4,7 @@ import type { LocalNotification } from '../platform/notifications';
 import { toSchedule } from '../schedule/occurrence';
 import type { ScheduleText } from '../schedule/scheduleText';
 import { buildNotification } from './buildNotification';
+import { followSuccessorRule } from './followSuccessorRule';
 import {
   isDueNow,
   planSlots,
@@ -28,12 +29,22 @@ export interface PendingNotification {
   fireAt: Date;
 }
 
-interface NotificationPlan {
+export interface NotificationPlan {
+  /** Reminders that now follow another rule. */
+  changedReminders: Reminder[];
+  /** One-time reminders whose service has started. */
+  expiredIds: string[];
   slots: ReminderSlot[];
+  syncedAt: number;
   pending: PendingNotification[];
   dueNow: LocalNotification[];
   /** Past their `fireMs` and still correct. Android can deliver an alarm late. */
   overdueIds: string[];
+}
+
+function getSchedule(catalogue: LocalCatalogue, reminder: Reminder): Schedule {
+  const entry = findChurchEntry(catalogue, reminder.churchId);
+  return entry ? toSchedule(entry.church, entry.denomination) : EMPTY_SCHEDULE;
 }
 
 /** Two reminders reach the same occurrence when one's rule replaces the other's. */
@@ -52,17 +63,26 @@ export function planNotifications(input: PlanInput): NotificationPlan {
     return buildNotification(planned, { entry, shownAt, syncedAt, text });
   }
 
-  const planned = reminders
-    .flatMap(reminder => {
-      const entry = findChurchEntry(catalogue, reminder.churchId);
-      const schedule = entry && toSchedule(entry.church, entry.denomination);
-      return planSlots(reminder, schedule ?? EMPTY_SCHEDULE, input);
-    })
+  const currentReminders = reminders.map(reminder =>
+    followSuccessorRule(reminder, getSchedule(catalogue, reminder), input),
+  );
+  const planned = currentReminders
+    .flatMap(reminder =>
+      planSlots(reminder, getSchedule(catalogue, reminder), input),
+    )
     .sort((a, b) => a.slot.fireMs - b.slot.fireMs);
   const distinct = removeDuplicates(planned);
 
   return {
+    changedReminders: currentReminders.filter(
+      reminder => !reminders.includes(reminder),
+    ),
+    expiredIds: reminders
+      .filter(({ repeat }) => repeat === 'once')
+      .map(({ id }) => id)
+      .filter(id => !planned.some(({ slot }) => slot.reminderId === id)),
     slots: planned.map(({ slot }) => slot),
+    syncedAt,
     pending: distinct
       .filter(({ slot }) => slot.fireMs > now.getTime())
       .slice(0, MAX_PENDING_COUNT)

@@ -11,7 +11,7 @@ import {
 } from '../schedule/beirutTime';
 import { expandOccurrencesBetween } from '../schedule/expandOccurrences';
 import type { Occurrence } from '../schedule/occurrence';
-import type { Reminder, ReminderSlot } from './reminder';
+import { coversDate, type Reminder, type ReminderSlot } from './reminder';
 
 /** A repeating reminder is planned this far ahead, and topped up at each sync. */
 const HORIZON_DAYS = 366;
@@ -56,6 +56,7 @@ function listExpectedStarts(
       ? [reminder.date]
       : listDates(today, addDays(today, HORIZON_DAYS));
   return dates
+    .filter(date => coversDate(reminder, date))
     .filter(date =>
       ruleOccursOn(rule, date, schedule.easterCalendar ?? 'western'),
     )
@@ -71,7 +72,7 @@ function listExpectedStarts(
  * The reminder's own occurrence, else another of its type at the same time:
  * when a summer 10:00 mass replaces the regular 10:00, there is still a mass.
  */
-function findOccurrence(
+export function findOccurrence(
   reminder: Reminder,
   schedule: Schedule,
   date: string,

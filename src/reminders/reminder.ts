@@ -1,8 +1,10 @@
-import type { EventType } from '@naqous/domain';
+import { getCalendarDay, type EventType } from '@naqous/domain';
 import type { Church } from '../api/types';
 import type { Occurrence } from '../schedule/occurrence';
 
-export type ReminderRepeat = 'once' | 'always';
+/** `weekly` repeats on one weekday of a rule, and `always` on all of them. */
+export const REMINDER_REPEATS = ['once', 'weekly', 'always'] as const;
+export type ReminderRepeat = (typeof REMINDER_REPEATS)[number];
 
 /** The names and titles are copies, for when the church or service is removed. */
 export interface Reminder {
@@ -41,12 +43,10 @@ export function createReminder(
   occurrence: Occurrence,
   repeat: ReminderRepeat,
 ): Reminder {
-  const entryId = getEntryId(occurrence);
-  const isOneDateOfRule = repeat === 'once' && occurrence.ruleId !== null;
   return {
-    id: isOneDateOfRule ? occurrence.key : entryId,
+    id: `${occurrence.key}:${repeat}`,
     churchId: church.id,
-    entryId,
+    entryId: getEntryId(occurrence),
     repeat,
     date: occurrence.date,
     nameEn: church.nameEn,
@@ -57,11 +57,32 @@ export function createReminder(
   };
 }
 
+export function coversDate(reminder: Reminder, date: string): boolean {
+  switch (reminder.repeat) {
+    case 'once':
+      return date === reminder.date;
+    case 'weekly':
+      return (
+        getCalendarDay(date).weekday === getCalendarDay(reminder.date).weekday
+      );
+    case 'always':
+      return true;
+  }
+}
+
+/** A reminder for a one-off event follows it to any date. */
 export function coversOccurrence(
   reminder: Reminder,
   occurrence: Occurrence,
 ): boolean {
   return (
-    reminder.id === occurrence.key || reminder.id === getEntryId(occurrence)
+    reminder.entryId === getEntryId(occurrence) &&
+    (occurrence.eventId !== null || coversDate(reminder, occurrence.date))
+  );
+}
+
+export function areRemindersOverlapping(a: Reminder, b: Reminder): boolean {
+  return (
+    a.entryId === b.entryId && (coversDate(a, b.date) || coversDate(b, a.date))
   );
 }

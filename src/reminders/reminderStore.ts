@@ -2,13 +2,23 @@ import { EVENT_TYPES, isValidDate } from '@naqous/domain';
 import type { Occurrence } from '../schedule/occurrence';
 import { createPersistedStore } from '../storage/createPersistedStore';
 import { isRecord } from '../storage/isRecord';
-import { coversOccurrence, type Reminder, type ReminderSlot } from './reminder';
+import {
+  areRemindersOverlapping,
+  coversOccurrence,
+  REMINDER_REPEATS,
+  type Reminder,
+  type ReminderSlot,
+} from './reminder';
 
 interface StoredReminders {
   reminders: Reminder[];
   /** In order of `fireMs`. */
   slots: ReminderSlot[];
+  /** The catalogue's `syncedAt` when `slots` last changed. */
+  syncedAt: number;
 }
+
+const EMPTY_VALUE: StoredReminders = { reminders: [], slots: [], syncedAt: 0 };
 
 function isDate(value: unknown): boolean {
   return typeof value === 'string' && isValidDate(value);
@@ -23,7 +33,7 @@ function isReminder(value: unknown): value is Reminder {
     [value.nameEn, value.nameAr, value.titleEn, value.titleAr].every(
       field => field === null || typeof field === 'string',
     ) &&
-    (value.repeat === 'once' || value.repeat === 'always') &&
+    REMINDER_REPEATS.some(repeat => repeat === value.repeat) &&
     isDate(value.date) &&
     EVENT_TYPES.some(type => type === value.eventType)
   );
@@ -40,18 +50,19 @@ function isSlot(value: unknown): value is ReminderSlot {
 }
 
 function parseStoredReminders(stored: unknown): StoredReminders {
-  const { reminders, slots } = isRecord(stored)
+  const { reminders, slots, syncedAt } = isRecord(stored)
     ? stored
-    : { reminders: [], slots: [] };
+    : EMPTY_VALUE;
   return {
     reminders: Array.isArray(reminders) ? reminders.filter(isReminder) : [],
     slots: Array.isArray(slots) ? slots.filter(isSlot) : [],
+    syncedAt: typeof syncedAt === 'number' ? syncedAt : 0,
   };
 }
 
 export const reminderStore = createPersistedStore<StoredReminders>({
   key: 'reminders',
-  initialValue: { reminders: [], slots: [] },
+  initialValue: EMPTY_VALUE,
   parse: parseStoredReminders,
 });
 
@@ -61,14 +72,16 @@ export function useReminder(occurrence: Occurrence): Reminder | undefined {
   );
 }
 
-/** A rule has either one repeating reminder or any number for single dates. */
+/** Replaces the reminders that cover one of the same occurrences. */
 export function addReminder(added: Reminder): void {
-  const isSuperseded = (reminder: Reminder) =>
-    reminder.id === added.id ||
-    (reminder.entryId === added.entryId && reminder.repeat !== added.repeat);
   reminderStore.update(stored => ({
     ...stored,
-    reminders: [...stored.reminders.filter(old => !isSuperseded(old)), added],
+    reminders: [
+      ...stored.reminders.filter(
+        other => !areRemindersOverlapping(other, added),
+      ),
+      added,
+    ],
   }));
 }
 

@@ -2,78 +2,42 @@ import { create } from 'zustand';
 import { useCatalogueStore } from '../catalogue/catalogueStore';
 import { i18n } from '../i18n/i18n';
 import { chooseLanguage } from '../i18n/language';
-import type { NotificationService } from '../platform/notifications';
 import type { Services } from '../platform/services';
 import { createScheduleText } from '../schedule/scheduleText';
 import { settingsStore } from '../settings/settingsStore';
-import {
-  planNotifications,
-  type PendingNotification,
-} from './planNotifications';
-import type { Reminder, ReminderSlot } from './reminder';
+import { applyPlan, cancelOthers } from './applyPlan';
+import { planNotifications } from './planNotifications';
 import { reminderStore } from './reminderStore';
 
 type ReminderServices = Pick<Services, 'clock' | 'locale' | 'notifications'>;
 
-/** `hasFailed`: the system refused part of the latest sync. */
+/** `hasFailed`: the latest sync did not update every notification. */
 export const useReminderSyncStore = create(() => ({ hasFailed: false }));
 
-/** What this process has scheduled, by id, so an unchanged one is not sent again. */
-const scheduledContent = new Map<string, string>();
 let queue = Promise.resolve();
 
-/** Returns the ids that were pending before the call. */
-async function cancelOthers(
-  notifications: NotificationService,
-  keptIds: string[],
-): Promise<string[]> {
-  const pendingIds = await notifications.getPendingIds();
-  for (const id of pendingIds.filter(value => !keptIds.includes(value))) {
-    await notifications.cancel(id);
-  }
-  return pendingIds;
+/** Keeps the pending notifications as they are, except those of removed reminders. */
+async function cancelRemoved({
+  notifications,
+}: ReminderServices): Promise<void> {
+  const { reminders, slots } = reminderStore.getValue();
+  const keptIds = slots
+    .filter(slot => reminders.some(({ id }) => id === slot.reminderId))
+    .map(({ id }) => id);
+  await cancelOthers(notifications, keptIds);
 }
 
-async function scheduleChanged(
-  { notifications, clock }: ReminderServices,
-  pending: PendingNotification[],
-  previousIds: string[],
-): Promise<void> {
-  for (const { notification, fireAt } of pending) {
-    const content = JSON.stringify([notification, fireAt]);
-    const isUnchanged =
-      previousIds.includes(notification.id) &&
-      scheduledContent.get(notification.id) === content;
-    if (!isUnchanged && fireAt > clock.getNow()) {
-      await notifications.schedule(notification, fireAt);
-      scheduledContent.set(notification.id, content);
-    }
-  }
-}
-
-/** Also removes each one-time reminder of `planned` that has no slot left. */
-function saveSlots(planned: Reminder[], slots: ReminderSlot[]): void {
-  const expired = planned.filter(
-    ({ id, repeat }) =>
-      repeat === 'once' && !slots.some(slot => slot.reminderId === id),
-  );
-  const storedSlots = reminderStore.getValue().slots;
-  if (
-    expired.length > 0 ||
-    JSON.stringify(slots) !== JSON.stringify(storedSlots)
-  ) {
-    reminderStore.update(({ reminders }) => ({
-      slots,
-      reminders:
-        expired.length > 0
-          ? reminders.filter(reminder => !expired.includes(reminder))
-          : reminders,
-    }));
-  }
+/**
+ * True after a launch from a cache whose latest write failed: planning from it
+ * would undo a cancellation. A future timestamp only means that the clock moved.
+ */
+function isOlderThanSlots(syncedAt: number, now: Date): boolean {
+  const slotsSyncedAt = reminderStore.getValue().syncedAt;
+  return syncedAt < slotsSyncedAt && slotsSyncedAt <= now.getTime();
 }
 
 async function runSync(services: ReminderServices): Promise<void> {
-  const { clock, locale, notifications } = services;
+  const { clock, locale } = services;
   await Promise.all([reminderStore.flush(), settingsStore.flush()]);
   if (reminderStore.useStore.getState().status !== 'loaded') {
     return;
@@ -81,20 +45,18 @@ async function runSync(services: ReminderServices): Promise<void> {
   const { reminders, slots: previousSlots } = reminderStore.getValue();
   const { catalogue, syncedAt } = useCatalogueStore.getState();
   if (!catalogue || syncedAt === null) {
-    const keptSlots = previousSlots.filter(slot =>
-      reminders.some(({ id }) => id === slot.reminderId),
-    );
-    await cancelOthers(
-      notifications,
-      keptSlots.map(({ id }) => id),
-    );
+    await cancelRemoved(services);
     return;
+  }
+  if (isOlderThanSlots(syncedAt, clock.getNow())) {
+    await cancelRemoved(services);
+    throw new Error(`catalogue syncedAt ${syncedAt} precedes the stored slots`);
   }
 
   const settings = settingsStore.getValue();
   const language =
     settings.language ?? chooseLanguage(locale.getLanguageCodes());
-  const { slots, pending, dueNow, overdueIds } = planNotifications({
+  const plan = planNotifications({
     reminders,
     previousSlots,
     catalogue,
@@ -106,17 +68,7 @@ async function runSync(services: ReminderServices): Promise<void> {
       uses24HourClock: locale.uses24HourClock(),
     }),
   });
-  // Cancelling first keeps the number of pending notifications within the limit.
-  const previousIds = await cancelOthers(notifications, [
-    ...pending.map(({ notification }) => notification.id),
-    ...overdueIds,
-  ]);
-  for (const notification of dueNow) {
-    await notifications.display(notification);
-  }
-  saveSlots(reminders, slots);
-  await scheduleChanged(services, pending, previousIds);
-  await reminderStore.flush();
+  await applyPlan(services, plan);
 }
 
 /**

@@ -16,7 +16,7 @@ test('background refresh starts with the first reminder', async () => {
 
 test('background refresh stops with the last reminder', async () => {
   const { standIns } = await setUpReminder('always');
-  removeReminder('church-rule-1');
+  removeReminder(reminderStore.getValue().reminders[0].id);
   expect(standIns.backgroundRefresh.isStarted()).toBe(false);
 });
 
@@ -73,4 +73,22 @@ test('many reminders keep the soonest notifications within the iOS limit', async
     .map(({ id }) => id);
   expect(pendingIds.length).toBeLessThanOrEqual(IOS_PENDING_LIMIT);
   expect(pendingIds.sort()).toEqual(soonestIds.sort());
+});
+
+test('a cache that missed a cancellation does not bring the mass back', async () => {
+  const fixture = await setUpReminder('once');
+  const { storage, notifications } = fixture.standIns;
+  const oldItems = { ...storage.items };
+  fixture.setTime('2027-06-12', '18:00');
+  await fixture.publish({ exceptions: [buildException({})] });
+  fixture.stopApp();
+  // As if the store had room for the reminders but not for the catalogue.
+  Object.assign(storage.items, oldItems, {
+    reminders: storage.items.reminders,
+  });
+  fixture.fakeServer.switches.isOffline = true;
+  await runBackgroundRefresh(fixture.services);
+  expect(notifications.pending).toMatchObject([
+    { title: 'Cancelled: Mass · today 10:00' },
+  ]);
 });
