@@ -1,25 +1,20 @@
 import type { KeyValueStorage } from '../platform/device';
-import type { Services } from '../platform/services';
+import { useCatalogueStore } from './catalogueStore';
 import { publishReplica } from './publishReplica';
 import { readCache } from './readCache';
 import { getSession, type SyncSession } from './syncSession';
 
-async function loadIntoSession(
+/** Fills the store from the cache, unless it has a catalogue. Never rejects. */
+export async function loadCachedCatalogue(
   storage: KeyValueStorage,
   session: SyncSession,
 ): Promise<void> {
+  if (useCatalogueStore.getState().catalogue) {
+    return;
+  }
   const contents = await readCache(storage);
   if (contents && session === getSession()) {
     session.storedChunks = contents.chunks;
     publishReplica(session, contents.replica, contents.syncedAt);
   }
-}
-
-/** Fills the store from the cache, once per launch. Never rejects. */
-export function loadCachedCatalogue({
-  storage,
-}: Pick<Services, 'storage'>): Promise<void> {
-  const session = getSession();
-  session.cacheLoad ??= loadIntoSession(storage, session);
-  return session.cacheLoad;
 }

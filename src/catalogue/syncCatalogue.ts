@@ -67,10 +67,8 @@ export function syncCatalogue(services: SyncServices): Promise<boolean> {
   const session = getSession();
   if (!session.isSyncQueued) {
     session.isSyncQueued = true;
-    session.latestSync = Promise.all([
-      loadCachedCatalogue(services),
-      session.latestSync,
-    ]).then(() => {
+    session.latestSync = session.latestSync.then(async () => {
+      await loadCachedCatalogue(services.storage, session);
       session.isSyncQueued = false;
       return session === getSession() && runSync(services, session);
     });

@@ -10,7 +10,6 @@ export interface SyncSession {
   storedChunks: Chunk[];
   /** Pages of an interrupted download, from which the next sync resumes. */
   pendingPages: Catalogue[];
-  cacheLoad: Promise<void> | null;
   latestSync: Promise<boolean>;
   /** `latestSync` has not sent its request yet, so a new caller can share it. */
   isSyncQueued: boolean;
@@ -21,7 +20,6 @@ function createSession(): SyncSession {
     replica: null,
     storedChunks: [],
     pendingPages: [],
-    cacheLoad: null,
     latestSync: Promise.resolve(false),
     isSyncQueued: false,
   };

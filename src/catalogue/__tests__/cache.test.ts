@@ -160,3 +160,13 @@ test('chunks left by an interrupted write are removed by the next sync', async (
   await syncCatalogue(services);
   expect(listChunkKeys(storage.items)).toEqual([FIRST_CHUNK_KEY]);
 });
+
+test('a cache that was unreadable at launch is read by an offline retry', async () => {
+  const { server, services, storage } = await createCachedFixture();
+  server.switches.isOffline = true;
+  storage.failsReads = true;
+  await relaunch(storage);
+  storage.failsReads = false;
+  await syncCatalogue(services);
+  expect(listChurchIds()).toEqual(['first', 'second']);
+});

@@ -11,7 +11,7 @@ import { createApiClient, type ApiClient } from '../../api/client';
 import type { KeyValueStorage } from '../../platform/device';
 import { useCatalogueStore } from '../catalogueStore';
 import { loadCachedCatalogue } from '../loadCachedCatalogue';
-import { resetSession } from '../syncSession';
+import { getSession, resetSession } from '../syncSession';
 
 interface SyncFixture {
   server: FakeServer;
@@ -39,5 +39,5 @@ export function listChurchIds(): string[] | null {
 /** Forgets everything in memory, then reads the cache. */
 export async function relaunch(storage: KeyValueStorage): Promise<void> {
   resetSession();
-  await loadCachedCatalogue({ storage });
+  await loadCachedCatalogue(storage, getSession());
 }
