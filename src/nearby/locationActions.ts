@@ -9,6 +9,9 @@ type LocationServices = Pick<Services, 'location'>;
 /** A smaller move is GPS noise, which must not reorder the list. */
 const MIN_MOVE_M = 30;
 
+/** A read can take 15 s, and its result is discarded if a later one has started. */
+let latestReadId = 0;
+
 function storeResult(result: LocationResult): LocationStatus {
   const previous = useLocationStore.getState().position;
   if (result.status !== 'located') {
@@ -29,6 +32,7 @@ function storeResult(result: LocationResult): LocationStatus {
 export async function refreshLocation({
   location,
 }: LocationServices): Promise<void> {
+  const readId = ++latestReadId;
   const [result] = await Promise.all([
     location.getPosition(),
     settingsStore.flush(),
@@ -36,7 +40,7 @@ export async function refreshLocation({
   const { status } = useLocationStore.getState();
   // Only a request can tell `blocked` from `denied` on Android.
   const isStillBlocked = status === 'blocked' && result.status === 'denied';
-  if (status === 'locating' || isStillBlocked) {
+  if (readId !== latestReadId || status === 'locating' || isStillBlocked) {
     return;
   }
   const { hasAnsweredLocationPrompt } = settingsStore.getValue();
@@ -55,6 +59,7 @@ export async function switchToDeviceLocation({
   location,
 }: LocationServices): Promise<LocationStatus> {
   updateSettings({ hasAnsweredLocationPrompt: true });
+  latestReadId += 1;
   useLocationStore.setState({ status: 'locating' });
   const { areaOverride } = settingsStore.getValue();
   const status = storeResult(await location.requestPosition());

@@ -54,26 +54,33 @@ function isFresh({ fetchedAt }: CachedRoute, nowMs: number): boolean {
   return fetchedAt <= nowMs && nowMs - fetchedAt < MAX_AGE_MS;
 }
 
-/** Returns the routes under 10 minutes old that start within 300 m of `origin`. */
+/** Keeps the routes that start within 300 m of `origin` and end at a destination. */
+export function selectRoutes(
+  routes: readonly CachedRoute[],
+  origin: Coordinates,
+  destinations: readonly Destination[],
+): CachedRoutes {
+  const matching = routes.filter(
+    cached =>
+      isSameOrigin(cached.origin, origin) &&
+      destinations.some(
+        ({ id, lat, lon }) =>
+          id === cached.churchId &&
+          lat === cached.destination.lat &&
+          lon === cached.destination.lon,
+      ),
+  );
+  return new Map(matching.map(cached => [cached.churchId, cached]));
+}
+
+/** Like `selectRoutes`, over the cached routes that are under 10 minutes old. */
 export function readCachedRoutes(
   origin: Coordinates,
   destinations: readonly Destination[],
   nowMs: number,
 ): CachedRoutes {
-  const reusable = routeCache
-    .getValue()
-    .filter(
-      cached =>
-        isFresh(cached, nowMs) &&
-        isSameOrigin(cached.origin, origin) &&
-        destinations.some(
-          ({ id, lat, lon }) =>
-            id === cached.churchId &&
-            lat === cached.destination.lat &&
-            lon === cached.destination.lon,
-        ),
-    );
-  return new Map(reusable.map(cached => [cached.churchId, cached]));
+  const fresh = routeCache.getValue().filter(cached => isFresh(cached, nowMs));
+  return selectRoutes(fresh, origin, destinations);
 }
 
 /** Also drops expired routes, so that the phone keeps no history of positions. */

@@ -8,6 +8,8 @@ import {
   clearCachedRoutes,
   isSameOrigin,
   readCachedRoutes,
+  selectRoutes,
+  type CachedRoute,
   type CachedRoutes,
   type Destination,
 } from './routeCache';
@@ -18,7 +20,24 @@ export interface RoutesState {
   isLoading: boolean;
 }
 
+interface RoutesResponse {
+  origin: Coordinates;
+  requestedAt: Date;
+  routes: CachedRoute[];
+}
+
 const NO_ROUTES: RoutesState = { routes: new Map(), isLoading: false };
+/** A response stays on screen while the next minute's request is in flight. */
+const MAX_RESPONSE_AGE_MS = 2 * 60_000;
+
+function isResponseUsable(
+  response: RoutesResponse,
+  origin: Coordinates,
+  now: Date,
+): boolean {
+  const ageMs = Math.abs(now.getTime() - response.requestedAt.getTime());
+  return ageMs < MAX_RESPONSE_AGE_MS && isSameOrigin(response.origin, origin);
+}
 
 /**
  * Returns road routes from `origin`; none while offline. Expired and failed
@@ -32,10 +51,7 @@ export function useRoutes(
   const isOnline = useIsOnline();
   const now = useNow();
   const [refreshCount, setRefreshCount] = useState(0);
-  const [response, setResponse] = useState<{
-    origin: Coordinates;
-    routes: CachedRoutes;
-  } | null>(null);
+  const [response, setResponse] = useState<RoutesResponse | null>(null);
 
   useEffect(() => {
     if (!origin || !isOnline) {
@@ -44,7 +60,7 @@ export function useRoutes(
     let isCurrent = true;
     fetchRoutes(services, origin, destinations).then(routes => {
       if (isCurrent) {
-        setResponse({ origin, routes });
+        setResponse({ origin, requestedAt: now, routes: [...routes.values()] });
       }
     });
     return () => {
@@ -56,13 +72,14 @@ export function useRoutes(
     if (!origin || !isOnline) {
       return NO_ROUTES;
     }
-    if (response && isSameOrigin(response.origin, origin)) {
-      return { routes: response.routes, isLoading: false };
+    if (response && isResponseUsable(response, origin, now)) {
+      const routes = selectRoutes(response.routes, origin, destinations);
+      return { routes, isLoading: false };
     }
     const nowMs = services.clock.getNow().getTime();
     const routes = readCachedRoutes(origin, destinations, nowMs);
     return { routes, isLoading: routes.size < destinations.length };
-  }, [services, origin, destinations, isOnline, response]);
+  }, [services, origin, destinations, isOnline, now, response]);
 
   function refresh(): void {
     clearCachedRoutes();

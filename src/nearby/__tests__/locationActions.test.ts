@@ -1,8 +1,10 @@
 import {
   createStandIns,
   type StandInOptions,
+  type StandIns,
 } from '../../../dev/stand-ins/createStandIns';
 import { POSITIONS } from '../../../dev/stand-ins/location';
+import type { LocationResult } from '../../platform/device';
 import { settingsStore, updateSettings } from '../../settings/settingsStore';
 import { refreshLocation, switchToDeviceLocation } from '../locationActions';
 import { useLocationStore } from '../locationStore';
@@ -71,4 +73,38 @@ test('an area picked during a switch is kept', async () => {
   updateSettings({ areaOverride: ZAHLE });
   await pendingSwitch;
   expect(settingsStore.getValue().areaOverride).toEqual(ZAHLE);
+});
+
+describe('a slow read that ends late', () => {
+  /** Returns a function that ends the read with `result`. */
+  function startSlowRefresh(standIns: StandIns) {
+    let resolveRead: (result: LocationResult) => void;
+    const refresh = refreshLocation({
+      location: {
+        ...standIns.location,
+        getPosition: () => new Promise(resolve => (resolveRead = resolve)),
+      },
+    });
+    return (result: LocationResult) => {
+      resolveRead(result);
+      return refresh;
+    };
+  }
+
+  test('does not replace the position of a later read', async () => {
+    const standIns = await launch();
+    const endRead = startSlowRefresh(standIns);
+    standIns.location.position = POSITIONS.zahle;
+    await refreshLocation(standIns);
+    await endRead({ status: 'located', position: POSITIONS.saida });
+    expect(useLocationStore.getState().position).toEqual(POSITIONS.zahle);
+  });
+
+  test('does not discard the position that the user asked for', async () => {
+    const standIns = await launch();
+    const endRead = startSlowRefresh(standIns);
+    await switchToDeviceLocation(standIns);
+    await endRead({ status: 'unavailable' });
+    expect(useLocationStore.getState().position).toEqual(POSITIONS.jounieh);
+  });
 });
