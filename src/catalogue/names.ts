@@ -46,7 +46,7 @@ export function getGroupingName(
   return needsTitle ? t('church.diocese', { name }) : name;
 }
 
-export function getAffiliationName(
+function getAffiliationName(
   { grouping, denomination }: Pick<ChurchEntry, 'grouping' | 'denomination'>,
   language: Language,
   t: TFunction,

@@ -4,20 +4,30 @@ import type { Language } from '../i18n/language';
 import type { LocalCatalogue } from './catalogue';
 import { getName, getTownName } from './names';
 
+function getNameKey(name: string, language: Language): string {
+  const scriptRank = containsArabic(name) === (language === 'ar') ? 0 : 1;
+  return `${scriptRank}${normalizeText(name)}`;
+}
+
 /**
- * Sorts by name, then town; names in the other script come last. Keys are
- * compared directly, since `localeCompare` crosses into native code on Hermes.
+ * Sorts by name, then town; names in the other script come last. It sorts plain
+ * keys, since `localeCompare` and comparison callbacks are slow on Hermes.
  */
 export function sortChurchesByName(
   catalogue: LocalCatalogue,
   language: Language,
 ): Church[] {
-  return Array.from(catalogue.churches.values(), church => {
+  // Many churches share a name, and normalizing it is the slowest step.
+  const nameKeys = new Map<string, string>();
+  const churchesByKey = new Map<string, Church[]>();
+  catalogue.churches.forEach(church => {
     const name = getName(church, language);
-    const scriptRank = containsArabic(name) === (language === 'ar') ? 0 : 1;
-    const town = getTownName(church, language);
-    return { church, key: `${scriptRank}${normalizeText(name)}\t${town}` };
-  })
-    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
-    .map(({ church }) => church);
+    const nameKey = nameKeys.get(name) ?? getNameKey(name, language);
+    nameKeys.set(name, nameKey);
+    const key = `${nameKey}\t${getTownName(church, language)}`;
+    churchesByKey.set(key, [...(churchesByKey.get(key) ?? []), church]);
+  });
+  return Array.from(churchesByKey.keys())
+    .sort()
+    .flatMap(key => churchesByKey.get(key) ?? []);
 }

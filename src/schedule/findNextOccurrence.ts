@@ -23,7 +23,7 @@ export interface OccurrenceFilter {
   /** An empty list matches every type. */
   eventTypes?: readonly EventType[];
   serviceLanguage?: ServiceLanguage | null;
-  date?: string | null;
+  dates?: readonly string[] | null;
   matches?(occurrence: Occurrence): boolean;
 }
 
@@ -36,9 +36,9 @@ export function createOccurrenceFinder(
   now: Date,
   filter: OccurrenceFilter = {},
 ): (schedule: ScheduleInput) => Occurrence | null {
-  const { eventTypes = [], serviceLanguage, date, matches } = filter;
+  const { eventTypes = [], serviceLanguage, dates, matches } = filter;
   const { days, earliestStartMs } = getScheduleWindow(now);
-  const searchedDays = date ? days.filter(day => day.date === date) : days;
+  const searchedDays = days.filter(day => !dates || dates.includes(day.date));
 
   function isCandidate(entry: ScheduleEntry): boolean {
     return (

@@ -10,7 +10,7 @@ import { getBeirutDate, MS_PER_MINUTE } from './beirutTime';
 const GRACE_PERIOD_MS = 15 * MS_PER_MINUTE;
 export const LAST_WINDOW_DAY = 7;
 
-export interface ScheduleWindow {
+interface ScheduleWindow {
   earliestStartMs: number;
   /** Starts with yesterday while the grace period reaches back past midnight. */
   days: CalendarDay[];

@@ -1,8 +1,13 @@
+import { addDays, listDates } from '@naqous/domain';
 import type { Church } from '../api/types';
 import type { ChurchEntry } from '../catalogue/catalogue';
 import { createOccurrenceFinder } from '../schedule/findNextOccurrence';
 import { toSchedule, type Occurrence } from '../schedule/occurrence';
-import { getTimeOfDay, type ServiceFilters } from './searchFilters';
+import {
+  getTimeOfDay,
+  TIME_OF_DAY_STARTS,
+  type ServiceFilters,
+} from './searchFilters';
 
 type ScheduledService = Church['rules'][number] | Church['events'][number];
 
@@ -10,6 +15,11 @@ interface ServiceFinder {
   /** Rules out most churches without expanding their schedules. */
   mayHaveService(church: Church): boolean;
   findService(entry: ChurchEntry): Occurrence | null;
+}
+
+/** A service at midnight belongs to the evening of the date before its own. */
+function getEveningDate({ date, startTime }: Occurrence): string {
+  return startTime < TIME_OF_DAY_STARTS.morning ? addDays(date, -1) : date;
 }
 
 /** Finds a church's next service that meets all of `filters`. */
@@ -31,11 +41,14 @@ export function createServiceFinder(
     );
   }
 
+  const eveningDate = timeOfDay === 'evening' ? date : null;
   const findOccurrence = createOccurrenceFinder(now, {
-    date,
+    dates: date ? listDates(date, addDays(date, eveningDate ? 1 : 0)) : null,
     eventTypes,
     serviceLanguage,
-    matches: isInTimeOfDay,
+    matches: occurrence =>
+      isInTimeOfDay(occurrence) &&
+      (!eveningDate || getEveningDate(occurrence) === eveningDate),
   });
 
   return {

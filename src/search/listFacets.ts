@@ -4,7 +4,7 @@ import type { LocalCatalogue } from '../catalogue/catalogue';
 import { getName } from '../catalogue/names';
 import type { Language } from '../i18n/language';
 
-export interface DenominationFacet {
+interface DenominationFacet {
   denomination: Denomination;
   churchCount: number;
 }

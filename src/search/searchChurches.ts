@@ -52,20 +52,32 @@ export function getCatalogueIndex(
   return index;
 }
 
+/**
+ * Each key holds a distance in metres and an index, so that the engine can sort
+ * numbers without calling a comparison function n log n times.
+ */
 export function sortChurchesByDistance(
   catalogue: LocalCatalogue,
   origin: Coordinates,
 ): Church[] {
-  return Array.from(catalogue.churches.values())
-    .map(church => ({ church, distanceM: getDistanceM(origin, church) }))
-    .sort((first, second) => first.distanceM - second.distanceM)
-    .map(({ church }) => church);
+  const churches = Array.from(catalogue.churches.values());
+  const keys = churches.map(
+    (church, index) =>
+      Math.round(getDistanceM(origin, church)) * churches.length + index,
+  );
+  const sortedKeys = new Float64Array(keys).sort();
+  return churches.map(
+    (_, rank) => churches[sortedKeys[rank] % churches.length],
+  );
 }
 
 function listCandidates(request: SearchRequest): Church[] {
   const { catalogue, orderedChurches, query, filters } = request;
   const { denominationId, groupingId } = filters;
   const matches = findInChurchIndex(getCatalogueIndex(catalogue), query);
+  if (matches?.length === 0) {
+    return [];
+  }
   const matchSet = matches && new Set(matches);
   return orderedChurches.filter(
     church =>

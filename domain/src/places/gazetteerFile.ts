@@ -10,7 +10,7 @@ const COORDINATE_DECIMALS = 4;
  * The generated `gazetteer.json`. It ships in the app's bundle, so each
  * settlement is one line: `districtIndex|lat|lon|name|nameAr|alias|alias…`.
  */
-export interface GazetteerFile {
+interface GazetteerFile {
   settlements: string[];
 }
 

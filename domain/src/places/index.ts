@@ -1,11 +1,7 @@
 export { getBuiltInPlaces } from './builtInPlaces.ts';
 export { DISTRICTS, type District } from './districts.ts';
 export { findNearestTown } from './findNearestTown.ts';
-export {
-  decodeGazetteer,
-  encodeGazetteer,
-  type GazetteerFile,
-} from './gazetteerFile.ts';
+export { decodeGazetteer, encodeGazetteer } from './gazetteerFile.ts';
 export {
   createPlace,
   PLACE_KINDS,

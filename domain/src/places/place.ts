@@ -27,7 +27,7 @@ export interface Place extends Coordinates {
   regionAr: string;
 }
 
-export type PlaceFields = Pick<
+type PlaceFields = Pick<
   Place,
   'kind' | 'name' | 'nameAr' | 'aliases' | 'lat' | 'lon'
 >;

@@ -133,8 +133,8 @@ export function findExactPlace(
   places: readonly Place[],
   query: string,
 ): Place | null {
-  const [best, ...others] = rankPlaces(places, query).filter(isSameName);
-  if (!best) {
+  const [best, ...others] = rankPlaces(places, query);
+  if (!best || !isSameName(best)) {
     return null;
   }
   const hasRival = others.some(

@@ -6,6 +6,8 @@ import { Vocabulary } from './Vocabulary.ts';
 /** Bounds the work that one query can cause. */
 const MAX_QUERY_WORD_COUNT = 8;
 const MIN_SPLIT_LENGTH = 2;
+/** An article inside a name that is typed as one word: Jaleldib. */
+const INNER_ARTICLE = /^(.{3,}?)[ae]l(.{3,})$/;
 
 export interface TextMatch<Item> {
   item: Item;
@@ -23,6 +25,10 @@ function getSpacingVariants(words: string[]): string[][] {
     const after = words.slice(index + 1);
     if (after.length > 0) {
       variants.push([...before, word + after[0], ...after.slice(1)]);
+    }
+    const articleMatch = INNER_ARTICLE.exec(word);
+    if (articleMatch) {
+      variants.push([...before, ...articleMatch.slice(1), ...after]);
     }
     const lastOffset = word.length - MIN_SPLIT_LENGTH - 1;
     for (let offset = MIN_SPLIT_LENGTH; offset <= lastOffset; offset++) {
@@ -143,15 +149,11 @@ export class TextIndex<Item> {
         return [];
       }
     }
-    const matches: TextMatch<Item>[] = [];
-    this.wordCounts.forEach((wordCount, index) => {
-      const quality = common.get(index);
-      if (quality) {
-        const isComplete = words.length >= wordCount;
-        matches.push({ item: this.items[index], quality, isComplete });
-      }
-    });
-    return matches;
+    return Array.from(Uint32Array.from(common.keys()).sort(), index => ({
+      item: this.items[index],
+      quality: common.get(index) ?? minQuality,
+      isComplete: words.length >= this.wordCounts[index],
+    }));
   }
 }
 

@@ -17,7 +17,7 @@ export const MatchQuality = {
 } as const;
 export type MatchQuality = (typeof MatchQuality)[keyof typeof MatchQuality];
 
-export interface WordMatch {
+interface WordMatch {
   quality: MatchQuality;
   entries: VocabularyEntry[];
 }

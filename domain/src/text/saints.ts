@@ -18,7 +18,7 @@ export const SAINT_NAMES = [
   'damian damien دميانوس ودميانوس',
   'demetrius demetrios dimitri mitr ديمتريوس ديمتري متر',
   'dometius doumit doumet ضومط ضوميط دوميط دوميت',
-  'elias elie elijah ilyas الياس ايليا ايلي',
+  'elias elie elijah ilyas lyes lias الياس ايليا ايلي',
   'elisha elisee lichaa lishaa اليشاع ليشع اليشع',
   'ephrem ephraim afram افرام',
   'francis francois فرنسيس',

@@ -1,7 +1,8 @@
-/** Words that most church names contain. They do not tell two churches apart. */
+/** Words that most church names or queries contain. They do not tell two churches apart. */
 export const GENERIC_TERMS = [
   'saint saints sainte saintes st sts ste san santa mar mart sourp surp سانت مار مارت ماره قديس قديسه قديسين قديسان',
   'church churches eglise kanisa kaniset knise kniset كنيسه كنائس',
+  'mass masses messe messes قداس قداديس',
   'parish paroisse رعيه',
   'diocese eparchy archdiocese vicariate ابرشيه نيابه',
 ];
@@ -16,7 +17,7 @@ export const BUILDING_TERMS = [
 ];
 
 export const DEDICATION_TERMS = [
-  'lady dame saydet sayde saydeh saidet sayidat sayedat sayedet seide mary marie mariam virgin vierge سيده مريم عذراء',
+  'lady dame nd saydet sayde saydeh saidet sayidat sayedat sayedet seide mary marie mariam virgin vierge سيده مريم عذراء',
   'angels anges ملائكه',
   'annunciation annonciation bechara بشاره',
   'apostles apotres رسل رسولين',
@@ -37,6 +38,7 @@ export const DEDICATION_TERMS = [
   'lourdes لورد',
   'miraculous miraculeuse عجائبيه',
   'nativity nativite ميلاد',
+  'padua padoue padova بادواني',
   'peace paix سلام',
   'prophet prophete nabi نبي',
   'resurrection قيامه',

@@ -87,6 +87,13 @@ describe('searchPlaces', () => {
     expect(findNames('aindara')).toEqual(['Ain Dara']);
   });
 
+  it.each([
+    ['Jaleldib', 'Jal El Dib'],
+    ['sinelfil', 'Sin El Fil'],
+  ])('finds %s, typed with its article attached', (query, expectedName) => {
+    expect(findNames(query)).toEqual([expectedName]);
+  });
+
   it('finds the town in an address', () => {
     expect(findNames('Main Street, Sarba')).toEqual(['Sarba']);
   });
@@ -138,6 +145,14 @@ describe('findExactPlace', () => {
 
   it('chooses a main town before a village of that name', () => {
     expect(findExactPlace(placesWithNamesakes, 'Saida')?.kind).toBe('city');
+  });
+
+  it('does not choose a village that sounds like the start of a town', () => {
+    const placesWithVillage = decodeGazetteer({
+      settlements: ['17|34.5|36.1|Ez Zouq|الزوق'],
+    });
+
+    expect(findExactPlace(placesWithVillage, 'Zouk')).toBeNull();
   });
 
   it('chooses neither of two towns with one name', () => {

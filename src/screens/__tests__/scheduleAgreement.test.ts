@@ -1,4 +1,4 @@
-import { EASTER_CALENDARS, type Schedule } from '@naqous/domain';
+import { addDays, EASTER_CALENDARS, type Schedule } from '@naqous/domain';
 import fc from 'fast-check';
 import { buildChurch } from '../../../dev/fake-server/builders';
 import type { Church, Denomination, Grouping } from '../../api/types';
@@ -136,7 +136,9 @@ test.each(TIMES_OF_DAY)(
         expect(results[0]?.occurrence).toEqual(
           held.find(
             occurrence =>
-              occurrence.date === date &&
+              // The evening continues into the first hours of the next date.
+              occurrence.date ===
+                (occurrence.startTime < '04:00' ? addDays(date, 1) : date) &&
               occurrence.eventType === 'mass' &&
               occurrence.serviceLanguage === 'arabic' &&
               getTimeOfDay(occurrence.startTime) === timeOfDay,

@@ -54,6 +54,10 @@ describe('text search', () => {
     ['a denomination', 'orthodox', '2'],
     ['a translated dedication', 'سيدة النجاة', '3'],
     ['a French dedication', 'Notre-Dame', '3'],
+    ['the abbreviation of Notre-Dame', 'N.D. de la Délivrance', '3'],
+    ['a colloquial spelling', 'mar lyes', '1'],
+    ['a query in plain words', 'mass near Antelias', '1'],
+    ['an Arabic query in plain words', 'قداس في صيدا', '4'],
     ['a grouping', 'jésuites', '3'],
     [
       '"saint" and "church" that the name lacks',
@@ -176,6 +180,18 @@ describe('filters', () => {
         timeOfDay: 'evening',
       }),
     ).toEqual(['church']);
+  });
+
+  it.each([
+    ['2027-06-05', ['church']],
+    ['2027-06-06', []],
+  ])('for Sunday 00:00, the evening of %s finds %j', (date, expectedIds) => {
+    expect(
+      findIds([{ id: 'church', rules: [{ startTime: '00:00' }] }], '', {
+        date,
+        timeOfDay: 'evening',
+      }),
+    ).toEqual(expectedIds);
   });
 
   it.each([{ denominationId: 'latin' }, { groupingId: 'jesuits' }])(

@@ -87,7 +87,7 @@ export const MOUNT_LEBANON_TOWNS: TownsByDistrict = {
     ['town', 'Faitroun', 'فيطرون', 33.9883, 35.7277],
     ['town', 'Faraya', 'فاريا', 34.0161, 35.8193],
     ['town', 'Fatqa', 'فتقا', 34.0333, 35.6645],
-    ['town', 'Ghadir', 'غدير', 33.9783, 35.6378],
+    ['town', 'Ghadir', 'غادير', 33.9783, 35.6378, 'غدير'],
     ['town', 'Ghazir', 'غزير', 34.0187, 35.669],
     ['town', 'Ghbaleh', 'غبالة', 34.0534, 35.7225],
     ['town', 'Ghosta', 'غوسطا', 33.9884, 35.6713],
