@@ -3,11 +3,11 @@ import { LANGUAGES, type Language } from '../i18n/language';
 import { isRecord } from '../storage/isRecord';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
-export type Appearance = (typeof APPEARANCES)[number];
+type Appearance = (typeof APPEARANCES)[number];
 
 export const REMINDER_LEAD_MINUTES = [10, 15, 30, 45, 60, 120] as const;
 
-export interface AreaOverride extends Coordinates {
+interface AreaOverride extends Coordinates {
   name: string;
   nameAr: string | null;
 }

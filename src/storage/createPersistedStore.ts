@@ -20,7 +20,7 @@ interface PersistedState<Value> {
 
 type Updater<Value> = (value: Value) => Value;
 
-export interface PersistedStore<Value> {
+interface PersistedStore<Value> {
   useStore: UseBoundStore<StoreApi<PersistedState<Value>>>;
   getValue(): Value;
   /** Resets the state and reads it from `storage`. */

@@ -1,8 +1,7 @@
 import type { Unsubscribe } from '../platform/device';
 import type { Services } from '../platform/services';
+import { MS_PER_MINUTE } from '../schedule/beirutTime';
 import { useNowStore } from './nowStore';
-
-const MINUTE_MS = 60_000;
 
 export function startClock({
   clock,
@@ -14,7 +13,10 @@ export function startClock({
     const now = clock.getNow();
     useNowStore.setState({ now });
     clearTimeout(timer);
-    timer = setTimeout(publishNow, MINUTE_MS - (now.getTime() % MINUTE_MS));
+    timer = setTimeout(
+      publishNow,
+      MS_PER_MINUTE - (now.getTime() % MS_PER_MINUTE),
+    );
   }
 
   publishNow();
