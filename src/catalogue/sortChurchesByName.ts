@@ -1,8 +1,9 @@
 import { containsArabic, normalizeText } from '@naqous/domain';
 import type { Church } from '../api/types';
 import type { Language } from '../i18n/language';
-import type { LocalCatalogue } from './catalogue';
 import { getName, getTownName } from './names';
+
+type NamedChurch = Pick<Church, 'nameEn' | 'nameAr' | 'town' | 'townAr'>;
 
 function getNameKey(name: string, language: Language): string {
   const scriptRank = containsArabic(name) === (language === 'ar') ? 0 : 1;
@@ -13,14 +14,14 @@ function getNameKey(name: string, language: Language): string {
  * Sorts by name, then town; names in the other script come last. It sorts plain
  * keys, since `localeCompare` and comparison callbacks are slow on Hermes.
  */
-export function sortChurchesByName(
-  catalogue: LocalCatalogue,
+export function sortChurchesByName<Item extends NamedChurch>(
+  { churches }: { churches: ReadonlyMap<string, Item> },
   language: Language,
-): Church[] {
+): Item[] {
   // Many churches share a name, and normalizing it is the slowest step.
   const nameKeys = new Map<string, string>();
-  const churchesByKey = new Map<string, Church[]>();
-  catalogue.churches.forEach(church => {
+  const churchesByKey = new Map<string, Item[]>();
+  churches.forEach(church => {
     const name = getName(church, language);
     const nameKey = nameKeys.get(name) ?? getNameKey(name, language);
     nameKeys.set(name, nameKey);
