@@ -46,7 +46,7 @@ export function buildChurch({ rules = [], ...input }: ChurchInput): Church {
     positionAccuracy: 'exact',
     addressText: '',
     town: 'Jounieh',
-    townAr: 'جونيه',
+    townAr: 'جونية',
     phone: null,
     whatsapp: null,
     email: null,

@@ -1,4 +1,5 @@
 import type { Browser } from '@playwright/test';
+import { POSITIONS } from '../../dev/stand-ins/location';
 import { AppDriver } from '../../e2e/support/AppDriver';
 import { PHONE_CONTEXT } from '../../e2e/support/chromium';
 import { createTranslator } from '../../e2e/support/translator';
@@ -36,7 +37,12 @@ export async function captureVariant(
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
 
   try {
-    await app.launch({ ...scenario.options, language, fontScale });
+    await app.launch({
+      position: POSITIONS.jouniehCentre,
+      ...scenario.options,
+      language,
+      fontScale,
+    });
     const t = createTranslator(language);
     await scenario.run?.({ app, page, language, t });
     await page.waitForTimeout(SETTLE_DELAY_MS);

@@ -45,5 +45,7 @@ export const DURATION_MS = {
   toast: 4_000,
 } as const;
 
+export const SCROLL_EVENT_INTERVAL_MS = 16;
+
 /** For controls that float over a map or over the page. */
 export const FLOATING_SHADOW = '0 1px 6px rgba(0, 0, 0, 0.2)';

@@ -24,7 +24,9 @@ export const TEXT_VARIANTS = {
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 /** Arabic needs taller lines for its dots and marks. */
-const LINE_HEIGHT_RATIOS: Record<Language, number> = { en: 1.4, ar: 1.6 };
+const LINE_HEIGHT_RATIOS: Record<Language, number> = { en: 1.4, ar: 1.5 };
+/** One line of figures, with no marks above the letters. */
+const DISPLAY_LINE_HEIGHT_RATIO = 1.3;
 
 export function getTextStyle(
   variant: TextVariant,
@@ -33,10 +35,14 @@ export function getTextStyle(
   scale: number,
 ): TextStyle {
   const fontSize = TEXT_VARIANTS[variant].fontSize * scale;
+  const lineHeightRatio =
+    variant === 'display'
+      ? DISPLAY_LINE_HEIGHT_RATIO
+      : LINE_HEIGHT_RATIOS[language];
   return {
     fontFamily: FONT_FAMILIES[weight],
     fontSize,
-    lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIOS[language]),
+    lineHeight: Math.round(fontSize * lineHeightRatio),
     fontVariant: ['tabular-nums'],
   };
 }

@@ -27,7 +27,7 @@ export interface PanelState {
 }
 
 export const INITIAL_PANEL_STATE: PanelState = {
-  position: 'jounieh',
+  position: 'jouniehCentre',
   permission: 'undetermined',
   clock: 'system',
   isConnected: true,

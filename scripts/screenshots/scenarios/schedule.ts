@@ -157,6 +157,14 @@ export const scenarios: Scenario[] = [
   },
   { name: 'reminder-sheet', options: detail, run: openBell },
   {
+    name: 'reminder-weekdays',
+    options: detail,
+    async run({ page, t }) {
+      const name = t('reminders.bellOff', { service: '' }).trim();
+      await page.getByRole('button', { name }).first().click();
+    },
+  },
+  {
     name: 'reminders',
     options: detail,
     async run(context) {
@@ -190,6 +198,17 @@ export const scenarios: Scenario[] = [
       await page
         .getByRole('button', { name: t('scheduleEditor.change.cancel') })
         .click();
+    },
+  },
+  {
+    name: 'change-discard',
+    options: editor,
+    async run(context) {
+      const { page, t } = context;
+      await openPreview(context);
+      await page.getByRole('button', { name: /10:30/ }).click();
+      await page.getByRole('textbox').fill('Snow');
+      await page.getByRole('button', { name: t('common.close') }).click();
     },
   },
   { name: 'rule-new-errors', options: createRuleOptions(), run: pressSave },

@@ -1,10 +1,10 @@
-import { EVENT_TYPES } from '@naqous/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useScheduleText } from '../../schedule/useScheduleText';
-import { updateSettings, useSetting } from '../../settings/settingsStore';
-import { Chip, MultiChoiceSheet } from '../ui';
+import { Chip } from '../ui';
+import { DefaultTypesSheet } from './DefaultTypesSheet';
+import { useDefaultTypeNames } from './useDefaultTypeNames';
 
 /** Shows that the default prayer types filter this screen, and edits them. */
 export function DefaultTypesChip({
@@ -12,15 +12,12 @@ export function DefaultTypesChip({
 }: {
   style?: StyleProp<ViewStyle>;
 }): ReactNode {
-  const { t, formatEventType } = useScheduleText();
-  const defaultTypes = useSetting('defaultTypes');
+  const { t } = useTranslation();
+  const types = useDefaultTypeNames();
   const [isEditing, setIsEditing] = useState(false);
-  const types = EVENT_TYPES.filter(type => defaultTypes.includes(type))
-    .map(formatEventType)
-    .join(t('common.listSeparator'));
   return (
     <>
-      {defaultTypes.length > 0 && (
+      {types !== '' && (
         <View style={[styles.line, style]}>
           <Chip
             label={t('home.soonest.filter', { types })}
@@ -31,15 +28,8 @@ export function DefaultTypesChip({
           />
         </View>
       )}
-      <MultiChoiceSheet
+      <DefaultTypesSheet
         isVisible={isEditing}
-        title={t('home.soonest.filterTitle')}
-        options={EVENT_TYPES.map(value => ({
-          value,
-          label: formatEventType(value),
-        }))}
-        values={defaultTypes}
-        onChange={values => updateSettings({ defaultTypes: values })}
         onClose={() => setIsEditing(false)}
       />
     </>

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getDriveMinutes, type Travel } from '../../nearby/travel';
 import {
   formatShortDuration,
   formatTravelDistance,
 } from '../../nearby/travelText';
+import { useScheduleText } from '../../schedule/useScheduleText';
 import { useTheme } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { Text } from '../ui';
@@ -21,15 +21,19 @@ export function TravelFigures({
   travel,
   isApproximate,
 }: TravelFiguresProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, formatDuration } = useScheduleText();
   const { isLargeText } = useTheme();
   const distance = formatTravelDistance(travel, t);
-  const [figure, detail] = travel.route
-    ? [formatShortDuration(getDriveMinutes(travel.route), t), distance]
-    : [distance, t('church.travel.straightLine')];
+  const minutes = travel.route && getDriveMinutes(travel.route);
+  const [figure, fullFigure, detail] =
+    minutes === null
+      ? [distance, distance, t('church.travel.straightLine')]
+      : [formatShortDuration(minutes, t), formatDuration(minutes), distance];
   return (
     <View style={isLargeText ? styles.line : styles.column}>
-      <Text weight="semibold">{figure}</Text>
+      <Text weight="semibold" aria-label={fullFigure}>
+        {isLargeText ? fullFigure : figure}
+      </Text>
       <Text variant="caption" color="textSecondary">
         {detail}
       </Text>
@@ -48,6 +52,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    columnGap: SPACING.sm,
+    columnGap: SPACING.lg,
   },
 });

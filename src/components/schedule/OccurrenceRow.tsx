@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { isolateForeignText } from '../../i18n/isolateForeignText';
 import { joinDetails } from '../../i18n/localizedText';
 import { capitalizeFirstLetter } from '../../schedule/dateText';
 import type { Occurrence } from '../../schedule/occurrence';
@@ -86,7 +87,7 @@ export function OccurrenceRow(props: OccurrenceRowProps): ReactNode {
       </View>
       {lines.filter(Boolean).map((line, index) => (
         <Text key={index} variant="caption" color="textSecondary">
-          {line}
+          {isolateForeignText(line, text.language)}
         </Text>
       ))}
     </TimeColumnLayout>

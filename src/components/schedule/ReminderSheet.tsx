@@ -1,3 +1,4 @@
+import { getCalendarDay } from '@naqous/domain';
 import { useState, type ReactNode } from 'react';
 import type { Church } from '../../api/types';
 import { useServices } from '../../platform/services';
@@ -28,13 +29,17 @@ export function ReminderSheet({
   subtitle,
   onClose,
 }: ReminderSheetProps): ReactNode {
-  const { t, formatDuration } = useScheduleText();
+  const { t, formatDuration, formatWeekday } = useScheduleText();
   const { notifications } = useServices();
   const now = useNow();
   const leadMin = useSetting('reminderLeadMin');
   const reminder = useReminder(occurrence);
   const [isRefused, setIsRefused] = useState(false);
   const lead = formatDuration(leadMin);
+  const rule = church.rules.find(({ id }) => id === occurrence.ruleId);
+  const hasSeveralWeekdays =
+    rule !== undefined && rule.weekdays.length > 1 && rule.dayOfMonth === null;
+  const weekday = formatWeekday(getCalendarDay(occurrence.date).weekday);
   const isTooLate =
     occurrence.startAt.getTime() - leadMin * MS_PER_MINUTE <= now.getTime();
 
@@ -67,11 +72,25 @@ export function ReminderSheet({
           isDisabled={isTooLate}
           onPress={() => setReminder('once')}
         />
-        {occurrence.ruleId !== null && (
+        {hasSeveralWeekdays && (
+          <ChoiceRow
+            role="radio"
+            title={t('reminders.weekly', { weekday })}
+            isChecked={reminder?.repeat === 'weekly'}
+            onPress={() => setReminder('weekly')}
+          />
+        )}
+        {rule && (
           <ChoiceRow
             role="radio"
             title={t('reminders.always')}
-            subtitle={t('reminders.alwaysHint')}
+            subtitle={
+              hasSeveralWeekdays
+                ? rule.weekdays
+                    .map(formatWeekday)
+                    .join(t('common.listSeparator'))
+                : t('reminders.alwaysHint')
+            }
             isChecked={reminder?.repeat === 'always'}
             onPress={() => setReminder('always')}
           />

@@ -43,6 +43,6 @@ export function TimeColumnLayout({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  columns: { flexDirection: 'row', gap: SPACING.sm },
+  columns: { flexDirection: 'row', gap: SPACING.md },
   centered: { alignItems: 'center' },
 });

@@ -1,9 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../../theme/theme';
 import { RADIUS, SIZE, SPACING } from '../../theme/tokens';
+import { announceOnIos } from './announceOnIos';
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
 import { TONE_COLORS, type Tone } from './tones';
@@ -30,6 +31,13 @@ export function Banner({
   const { colors, isLargeText } = useTheme();
   const { background, content } = TONE_COLORS[tone];
   const isError = tone === 'danger';
+
+  useEffect(() => {
+    if (isError) {
+      announceOnIos(message);
+    }
+  }, [isError, message]);
+
   return (
     <View
       role={isError ? 'alert' : undefined}

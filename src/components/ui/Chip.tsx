@@ -68,6 +68,7 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.card,
     borderWidth: SIZE.border,
     borderColor: colors.divider,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GUTTER, SPACING } from '../../theme/tokens';
+import { HorizontalScrollView } from './HorizontalScrollView';
 
 interface ChipRowProps {
   /** Scrolls in one line that extends over the page's gutters, instead of wrapping. */
@@ -16,20 +17,13 @@ export function ChipRow({
     return <View style={styles.wrapping}>{children}</View>;
   }
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.line}
-    >
+    <HorizontalScrollView style={styles.scroller}>
       {children}
-    </ScrollView>
+    </HorizontalScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER },
-  line: { gap: SPACING.sm, paddingHorizontal: GUTTER },
 });

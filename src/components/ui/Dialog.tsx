@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
 import { RADIUS, SIZE, SPACING } from '../../theme/tokens';
 import { Button } from './Button';
@@ -37,6 +37,14 @@ export function Dialog({
 }: DialogProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+
+  // An open keyboard would cover the buttons.
+  useEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+    }
+  }, [isVisible]);
+
   return (
     <Overlay isVisible={isVisible} onClose={onCancel} placement="center">
       <View style={styles.dialog}>

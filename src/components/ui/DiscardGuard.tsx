@@ -4,8 +4,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Dialog } from './Dialog';
+import { DiscardDialog } from './DiscardDialog';
 
 interface DiscardGuardProps {
   isDirty: boolean;
@@ -20,7 +19,6 @@ export function DiscardGuard({
   isFinished = false,
   onFinish,
 }: DiscardGuardProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
@@ -37,13 +35,8 @@ export function DiscardGuard({
   }, [isFinished]);
 
   return (
-    <Dialog
+    <DiscardDialog
       isVisible={blockedAction !== null}
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      confirmLabel={t('common.discard.confirm')}
-      cancelLabel={t('common.discard.cancel')}
-      isDestructive
       onConfirm={() => {
         setBlockedAction(null);
         if (blockedAction) {

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { SPACING } from '../../theme/tokens';
+import { useScrollIntoView } from './FormScrollView';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -9,6 +10,8 @@ export interface FieldProps {
   hint?: string;
   error?: string;
   isOptional?: boolean;
+  /** Lets a form scroll to an invalid control that takes no keyboard focus. */
+  focusRef?: Ref<{ focus(): void }>;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -18,13 +21,21 @@ export function Field({
   hint,
   error,
   isOptional = false,
+  focusRef,
   style,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
+  const viewRef = useRef<View>(null);
+  const scrollIntoView = useScrollIntoView();
+  useImperativeHandle(
+    focusRef,
+    () => ({ focus: () => scrollIntoView(viewRef.current) }),
+    [scrollIntoView],
+  );
   const note = error ?? hint;
   return (
-    <View style={[styles.field, style]}>
+    <View ref={viewRef} style={[styles.field, style]}>
       <Text variant="caption" weight="semibold">
         {label}
         {isOptional && (

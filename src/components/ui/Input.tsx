@@ -1,5 +1,6 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import {
+  Keyboard,
   StyleSheet,
   TextInput,
   View,
@@ -9,6 +10,7 @@ import {
 import type { Direction } from '../../i18n/language';
 import { useTheme } from '../../theme/theme';
 import { SIZE, SPACING } from '../../theme/tokens';
+import { useScrollIntoView } from './FormScrollView';
 import { useFieldBoxStyles } from './useFieldBoxStyles';
 import { useTextStyle } from './useTextStyle';
 
@@ -34,6 +36,20 @@ export function Input({
   const boxStyles = useFieldBoxStyles();
   const [isFocused, setIsFocused] = useState(false);
   const { fontFamily, fontSize } = useTextStyle('body');
+  const boxRef = useRef<View>(null);
+  const scrollIntoView = useScrollIntoView();
+
+  // iOS does not follow the focused field when the keyboard shrinks its scroll view.
+  useEffect(() => {
+    if (!isFocused) {
+      return;
+    }
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollIntoView(boxRef.current),
+    );
+    return () => subscription.remove();
+  }, [isFocused, scrollIntoView]);
+
   const writingDirection = textDirection ?? direction;
   // A line height shifts the text of an iOS input, so it is left out.
   const textStyle: TextStyle = {
@@ -45,6 +61,7 @@ export function Input({
   };
   return (
     <View
+      ref={boxRef}
       style={[
         boxStyles.box,
         isFocused && boxStyles.focused,

@@ -1,71 +1,79 @@
-import type { ReactNode } from 'react';
 import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+  createContext,
+  useContext,
+  useId,
+  useLayoutEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
+import { Modal } from 'react-native';
 import { useTheme } from '../../theme/theme';
-import { SPACING } from '../../theme/tokens';
+import { OverlayLayer, type Layer } from './OverlayLayer';
 
-interface OverlayProps {
-  isVisible: boolean;
-  onClose(): void;
-  placement: 'bottom' | 'center';
-  children: ReactNode;
-}
+/** By id, from the lowest to the highest. */
+type Layers = ReadonlyMap<string, Layer>;
 
-/** The dimmed modal layer under a sheet or dialog. */
-export function Overlay({
-  isVisible,
-  onClose,
-  placement,
-  children,
-}: OverlayProps): ReactNode {
-  const { colors, direction, isMotionReduced } = useTheme();
-  const insets = useSafeAreaInsets();
-  if (!isVisible) {
-    return null;
-  }
-  // A Modal is a separate native root, so it does not inherit the direction.
-  const layerStyle: ViewStyle = {
-    direction,
-    backgroundColor: colors.scrim,
-    paddingTop: insets.top + SPACING.xl,
-  };
+const SetLayersContext = createContext<Dispatch<SetStateAction<Layers>> | null>(
+  null,
+);
+
+function ModalHost({ baseLayer }: { baseLayer: Layer }): ReactNode {
+  const { isMotionReduced } = useTheme();
+  const [nestedLayers, setNestedLayers] = useState<Layers>(new Map());
+  const layers = [['base', baseLayer] as const, ...nestedLayers];
+  const [topId, topLayer] = layers[layers.length - 1];
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={onClose}
+      onRequestClose={topLayer.onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        onAccessibilityEscape={onClose}
-        style={[styles[placement], layerStyle]}
-      >
-        <Pressable
-          aria-hidden
-          focusable={false}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        {children}
-      </KeyboardAvoidingView>
+      <SetLayersContext value={setNestedLayers}>
+        {layers.map(([id, layer]) => (
+          <OverlayLayer key={id} isCovered={id !== topId} {...layer} />
+        ))}
+      </SetLayersContext>
     </Modal>
   );
 }
 
-const styles = StyleSheet.create({
-  bottom: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  center: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.xl,
-  },
-});
+/** Renders `layer` in the enclosing `ModalHost`. */
+function NestedLayer({ layer }: { layer: Layer }): ReactNode {
+  const id = useId();
+  const setLayers = useContext(SetLayersContext);
+  useLayoutEffect(() => {
+    setLayers?.(layers => new Map(layers).set(id, layer));
+  }, [id, layer, setLayers]);
+  useLayoutEffect(
+    () => () =>
+      setLayers?.(
+        layers => new Map([...layers].filter(([layerId]) => layerId !== id)),
+      ),
+    [id, setLayers],
+  );
+  return null;
+}
+
+/**
+ * Shows a sheet or dialog over the screen. An overlay inside another shares
+ * its native modal, because iOS cannot dismiss two modals at once. Its content
+ * therefore sees no React context provided inside the outer overlay.
+ */
+export function Overlay({
+  isVisible,
+  ...layer
+}: Layer & { isVisible: boolean }): ReactNode {
+  const isNested = useContext(SetLayersContext) !== null;
+  if (!isVisible) {
+    return null;
+  }
+  return isNested ? (
+    <NestedLayer layer={layer} />
+  ) : (
+    <ModalHost baseLayer={layer} />
+  );
+}

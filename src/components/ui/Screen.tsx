@@ -1,13 +1,14 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode, RefObject } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   View,
+  type ScrollView,
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../theme/createStyles';
 import { GUTTER, SIZE, SPACING } from '../../theme/tokens';
+import { FormScrollView } from './FormScrollView';
 import { Header, type HeaderProps } from './Header';
 
 interface ScreenProps
@@ -18,7 +19,7 @@ interface ScreenProps
   footer?: ReactNode;
   /** False when the content is a list that scrolls by itself and uses `LIST_CONTENT_STYLE`. */
   isScrollable?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
@@ -52,14 +53,13 @@ export function Screen({
         <Header {...headerProps} />
         {toolbar && <View style={styles.bar}>{toolbar}</View>}
         {isScrollable ? (
-          <ScrollView
-            ref={scrollRef}
+          <FormScrollView
+            scrollRef={scrollRef}
             refreshControl={refreshControl}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           children
         )}

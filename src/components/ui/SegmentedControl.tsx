@@ -73,6 +73,7 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,
     borderWidth: SIZE.focusBorder,
     borderColor: colors.surfaceMuted,

@@ -40,6 +40,7 @@ export function SelectField({
       >
         <Touchable
           aria-label={`${fieldProps.label}: ${text}`}
+          accessibilityHint={fieldProps.error ?? fieldProps.hint}
           onPress={() => {
             Keyboard.dismiss();
             onPress();

@@ -1,10 +1,12 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../theme/createStyles';
 import { GUTTER, RADIUS, SIZE, SPACING } from '../../theme/tokens';
+import { DiscardDialog } from './DiscardDialog';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -13,6 +15,8 @@ export interface SheetProps {
   isVisible: boolean;
   title: string;
   subtitle?: string;
+  /** Closing asks before it discards edits. */
+  isDirty?: boolean;
   onClose(): void;
   /** Stays visible under the scrolling content. */
   footer?: ReactNode;
@@ -24,6 +28,7 @@ export function Sheet({
   isVisible,
   title,
   subtitle,
+  isDirty = false,
   onClose,
   footer,
   children,
@@ -31,8 +36,10 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const requestClose = isDirty ? () => setIsConfirming(true) : onClose;
   return (
-    <Overlay isVisible={isVisible} onClose={onClose} placement="bottom">
+    <Overlay isVisible={isVisible} onClose={requestClose} placement="bottom">
       <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
         <View style={styles.header}>
           <View style={styles.titles}>
@@ -49,17 +56,22 @@ export function Sheet({
             glyph={X}
             color="textSecondary"
             label={t('common.close')}
-            onPress={onClose}
+            onPress={requestClose}
           />
         </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        <FormScrollView contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </FormScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
+      <DiscardDialog
+        isVisible={isConfirming}
+        onConfirm={() => {
+          setIsConfirming(false);
+          onClose();
+        }}
+        onCancel={() => setIsConfirming(false)}
+      />
     </Overlay>
   );
 }
@@ -91,5 +103,7 @@ const useStyles = createStyles(({ colors }) => ({
     gap: SPACING.sm,
     paddingHorizontal: GUTTER,
     paddingVertical: SPACING.sm,
+    borderTopWidth: SIZE.border,
+    borderTopColor: colors.divider,
   },
 }));

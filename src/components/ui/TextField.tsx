@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { Field, type FieldProps } from './Field';
 import { Input, type InputProps } from './Input';
 
-export type TextFieldProps = FieldProps & Omit<InputProps, 'isInvalid'>;
+export type TextFieldProps = Omit<FieldProps, 'focusRef'> &
+  Omit<InputProps, 'isInvalid'>;
 
 export function TextField({
   label,
@@ -20,7 +21,12 @@ export function TextField({
       isOptional={isOptional}
       style={style}
     >
-      <Input aria-label={label} isInvalid={Boolean(error)} {...inputProps} />
+      <Input
+        aria-label={label}
+        accessibilityHint={error ?? hint}
+        isInvalid={Boolean(error)}
+        {...inputProps}
+      />
     </Field>
   );
 }

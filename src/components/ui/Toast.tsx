@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { createStyles } from '../../theme/createStyles';
@@ -11,6 +11,7 @@ import {
   SIZE,
   SPACING,
 } from '../../theme/tokens';
+import { announceOnIos } from './announceOnIos';
 import { Text } from './Text';
 
 const useToastStore = create<{ toast: { message: string } | null }>(() => ({
@@ -36,10 +37,7 @@ export function ToastHost(): ReactNode {
     if (!toast) {
       return;
     }
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(toast.message);
-    }
+    announceOnIos(toast.message);
     const timer = setTimeout(hideToast, DURATION_MS.toast);
     return () => clearTimeout(timer);
   }, [toast]);

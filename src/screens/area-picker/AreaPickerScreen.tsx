@@ -1,9 +1,10 @@
 import { findExactPlace, getPlaceIndex, type Place } from '@naqous/domain';
 import { useNavigation } from '@react-navigation/native';
+import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Button, Screen, SearchField } from '../../components/ui';
+import { Button, IconButton, Screen, SearchField } from '../../components/ui';
 import { addRecentPlace } from '../../places/recentPlacesStore';
 import { useServices } from '../../platform/services';
 import { useBackgroundIndexing } from '../../search/useBackgroundIndexing';
@@ -46,8 +47,8 @@ export function AreaPickerScreen(): ReactNode {
   }
 
   const toolbar = (
-    <View style={[styles.toolbar, !isLargeText && styles.inline]}>
-      <View style={!isLargeText && styles.inlineField}>
+    <View style={styles.toolbar}>
+      <View style={styles.field}>
         <SearchField
           autoFocus
           placeholder={t('area.placeholder')}
@@ -56,7 +57,17 @@ export function AreaPickerScreen(): ReactNode {
           onSubmitEditing={submitQuery}
         />
       </View>
-      <Button label={t('common.search')} onPress={submitQuery} />
+      {isLargeText ? (
+        <IconButton
+          glyph={Search}
+          color="accent"
+          isFloating
+          label={t('common.search')}
+          onPress={submitQuery}
+        />
+      ) : (
+        <Button label={t('common.search')} onPress={submitQuery} />
+      )}
     </View>
   );
 
@@ -79,7 +90,6 @@ export function AreaPickerScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { gap: SPACING.sm },
-  inline: { flexDirection: 'row' },
-  inlineField: { flex: 1 },
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  field: { flex: 1 },
 });

@@ -9,7 +9,8 @@ import {
   getName,
   getTownName,
 } from '../../catalogue/names';
-import { Text } from '../../components/ui';
+import { Text, useJoinDetails } from '../../components/ui';
+import { isolateForeignText } from '../../i18n/isolateForeignText';
 import type { Language } from '../../i18n/language';
 import { joinDetails } from '../../i18n/localizedText';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -28,7 +29,10 @@ function formatAddress(
   const namesTown = [town, townAr].some(
     name => name && addressText.includes(name),
   );
-  return [addressText, !namesTown && getTownName(church, language)]
+  return [
+    isolateForeignText(addressText, language),
+    !namesTown && getTownName(church, language),
+  ]
     .filter(Boolean)
     .join(separator);
 }
@@ -38,6 +42,7 @@ export function ChurchHeading({ entry }: { entry: ChurchEntry }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const name = getName(church, language);
+  const joinLines = useJoinDetails();
   const otherName = getName(church, language === 'ar' ? 'en' : 'ar');
   return (
     <View>
@@ -61,9 +66,11 @@ export function ChurchHeading({ entry }: { entry: ChurchEntry }): ReactNode {
         )}
       </View>
       <Text variant="caption" color="textSecondary" selectable>
-        {joinDetails([
-          getDenominationName(denomination, language),
-          getGroupingName(grouping, language, t),
+        {joinLines([
+          joinDetails([
+            getDenominationName(denomination, language),
+            getGroupingName(grouping, language, t),
+          ]),
           formatAddress(church, language, t('common.listSeparator')),
         ])}
       </Text>

@@ -9,7 +9,12 @@ import { LastUpdatedBanner } from '../../components/church/LastUpdatedBanner';
 import { Group, Row, Stack } from '../../components/ui';
 import { listContacts } from '../../contacts/contactUrls';
 import { createStyles } from '../../theme/createStyles';
-import { GUTTER, SIZE, SPACING } from '../../theme/tokens';
+import {
+  GUTTER,
+  SCROLL_EVENT_INTERVAL_MS,
+  SIZE,
+  SPACING,
+} from '../../theme/tokens';
 import { VISITOR_SIZE } from '../../theme/visitorSizes';
 import { ChurchHeading } from './ChurchHeading';
 import { ContactTiles } from './ContactTiles';
@@ -20,7 +25,6 @@ import { Timetable } from './Timetable';
 
 /** The scroll offset at which the map has left the space behind the bar. */
 const MAP_HIDDEN_OFFSET = VISITOR_SIZE.detailMap - SIZE.row;
-const SCROLL_EVENT_INTERVAL_MS = 16;
 
 export function ChurchPage({ entry }: { entry: ChurchEntry }): ReactNode {
   const { church } = entry;

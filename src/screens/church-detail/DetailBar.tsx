@@ -58,7 +58,7 @@ export function DetailBar({ entry, isOpaque }: DetailBarProps): ReactNode {
       style={[
         styles.bar,
         { paddingTop: insets.top + SPACING.xs },
-        isOpaque && styles.opaque,
+        isOpaque ? styles.opaque : styles.floating,
       ]}
     >
       <IconButton
@@ -108,5 +108,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.divider,
     backgroundColor: colors.background,
   },
-  title: { flex: 1 },
+  floating: { pointerEvents: 'box-none' },
+  title: { flex: 1, pointerEvents: 'none' },
 }));

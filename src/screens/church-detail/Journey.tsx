@@ -7,7 +7,6 @@ import { joinDetails } from '../../i18n/localizedText';
 import { getDriveMinutes, getTravel } from '../../nearby/travel';
 import {
   formatLabelledDistance,
-  formatShortDuration,
   formatTrafficStatus,
 } from '../../nearby/travelText';
 import {
@@ -35,7 +34,7 @@ function RouteFigures({ church, origin }: RouteFiguresProps): ReactNode {
     <>
       <Text weight="semibold">
         {joinDetails([
-          travel.route && formatShortDuration(getDriveMinutes(travel.route), t),
+          travel.route && text.formatDuration(getDriveMinutes(travel.route)),
           formatLabelledDistance(travel, t),
         ])}
       </Text>

@@ -37,7 +37,7 @@ export function AlphabeticalHome({
           headline={t('home.hero.pickArea')}
           link={{
             title: t('home.hero.pickAreaAction'),
-            details: [t('home.hero.pickAreaHint')],
+            details: [[t('home.hero.pickAreaHint')]],
             onPress: () => navigation.navigate('AreaPicker'),
           }}
         />

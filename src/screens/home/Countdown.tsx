@@ -6,11 +6,19 @@ import { useSky } from './useSky';
 
 /** Inline text for the hero. Hours with minutes get smaller units, to fit one line. */
 export function Countdown({ minutes }: { minutes: number }): ReactNode {
-  const { t, formatDuration } = useScheduleText();
+  const { t, language, formatDuration } = useScheduleText();
   // A nested line height would replace the headline's on a phone.
   const unitStyle = { color: useSky().text, lineHeight: undefined };
   if (minutes < 60 || minutes % 60 === 0) {
     return formatDuration(minutes);
+  }
+  // Arabic spells "one hour" and "two hours" without a digit, so it is set in words.
+  if (language === 'ar') {
+    return (
+      <Text variant="title" style={unitStyle}>
+        {formatDuration(minutes)}
+      </Text>
+    );
   }
   return formatShortDuration(minutes, t)
     .split(/(\d+)/)

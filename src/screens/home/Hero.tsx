@@ -1,15 +1,16 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, Touchable } from '../../components/ui';
+import { Icon, Text, Touchable, useJoinDetails } from '../../components/ui';
 import { GUTTER, RADIUS, SPACING } from '../../theme/tokens';
 import { VISITOR_SIZE } from '../../theme/visitorSizes';
 import { SkyScene } from './SkyScene';
 import { useSky } from './useSky';
 
-interface HeroLink {
+export interface HeroLink {
   title: string;
-  details: string[];
+  /** Lines, each made of parts. */
+  details: (string | false | null)[][];
   onPress(): void;
 }
 
@@ -28,13 +29,14 @@ interface HeroProps {
 
 function GroundLink({ title, details, onPress }: HeroLink): ReactNode {
   const sky = useSky();
+  const joinDetails = useJoinDetails();
   return (
     <Touchable onPress={() => onPress()} style={styles.link}>
       <View style={styles.linkTexts}>
         <Text weight="semibold" style={{ color: sky.groundText }}>
           {title}
         </Text>
-        {details.map(detail => (
+        {details.map(joinDetails).map(detail => (
           <Text
             key={detail}
             variant="caption"

@@ -59,19 +59,19 @@ export function LocationPrompt(): ReactNode {
             </View>
           ))}
         </View>
-        <View style={styles.actions}>
-          <Button
-            icon={LocateFixed}
-            label={t('home.useMyLocation')}
-            onPress={allowLocation}
-          />
-          <Button
-            variant="plain"
-            label={t('home.prompt.pickArea')}
-            onPress={pickArea}
-          />
-        </View>
       </ScrollView>
+      <View style={styles.actions}>
+        <Button
+          icon={LocateFixed}
+          label={t('home.useMyLocation')}
+          onPress={allowLocation}
+        />
+        <Button
+          variant="plain"
+          label={t('home.prompt.pickArea')}
+          onPress={pickArea}
+        />
+      </View>
     </SkyFrame>
   );
 }
@@ -82,6 +82,7 @@ const useStyles = createStyles(({ colors }) => ({
     gap: SPACING.lg,
     paddingHorizontal: GUTTER,
     paddingTop: SPACING.xl,
+    paddingBottom: SPACING.lg,
   },
   reason: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   disc: {
@@ -96,7 +97,7 @@ const useStyles = createStyles(({ colors }) => ({
   actions: {
     gap: SPACING.xs,
     paddingHorizontal: GUTTER,
-    paddingTop: SPACING.xl,
-    paddingBottom: SPACING.sm,
+    paddingVertical: SPACING.sm,
+    backgroundColor: colors.background,
   },
 }));

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import type { LocalCatalogue } from '../../catalogue/catalogue';
 import { NextServiceRow } from '../../components/church/NextServiceRow';
-import { SectionTitle, Text } from '../../components/ui';
+import { SectionTitle, Text, useBackButton } from '../../components/ui';
 import { findNearestChurches } from '../../nearby/findNearestChurches';
 import { rankChurches } from '../../nearby/nearbyChurches';
 import { formatTrafficStatus } from '../../nearby/travelText';
@@ -23,6 +23,7 @@ interface NearbyHomeProps {
 export function NearbyHome({ catalogue, origin }: NearbyHomeProps): ReactNode {
   const text = useScheduleText();
   const [view, setView] = useState<HomeView>('list');
+  useBackButton(view === 'map', () => setView('list'));
   const churches = useMemo(
     () => findNearestChurches(catalogue, origin),
     [catalogue, origin],

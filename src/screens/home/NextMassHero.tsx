@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { findUnconfirmedFeast } from '../../catalogue/findUnconfirmedFeast';
 import { getName, getTownName } from '../../catalogue/names';
-import { joinDetails } from '../../i18n/localizedText';
 import { findNextMass, type NextMass } from '../../nearby/findNextMass';
 import type { NearbyChurch } from '../../nearby/nearbyChurches';
 import { getDriveMinutes } from '../../nearby/travel';
@@ -18,7 +17,7 @@ import { hasUpcomingSchedule } from '../../schedule/upcomingSchedule';
 import { useScheduleText } from '../../schedule/useScheduleText';
 import { useNow } from '../../time/nowStore';
 import { Countdown } from './Countdown';
-import { Hero } from './Hero';
+import { Hero, type HeroLink } from './Hero';
 import { ReferenceBar } from './ReferenceBar';
 
 /** Further ahead, the day and time say more than a countdown. */
@@ -59,7 +58,7 @@ function formatDetails(
   { entry, travel, occurrence, leaveBy }: NextMass,
   now: Date,
   text: ScheduleText,
-): string[] {
+): HeroLink['details'] {
   const { t, language } = text;
   const departure =
     leaveBy &&
@@ -73,14 +72,14 @@ function formatDetails(
     : formatLabelledDistance(travel, t);
   const feast = findUnconfirmedFeast(entry, occurrence);
   return [
-    joinDetails([
+    [
       departure ?? getTownName(entry.church, language),
       journey,
       entry.church.positionAccuracy === 'approximate' &&
         t('church.approximate.label'),
-    ]),
+    ],
     ...(feast
-      ? [t('church.feastWarning', { feast: text.formatFeast(feast) })]
+      ? [[t('church.feastWarning', { feast: text.formatFeast(feast) })]]
       : []),
   ];
 }
@@ -110,7 +109,7 @@ export function NextMassHero({
         headline={t(hasTimes ? 'home.hero.noMass' : 'church.noTimes')}
         link={{
           title: t('home.hero.searchAction'),
-          details: [t('home.hero.searchHint')],
+          details: [[t('home.hero.searchHint')]],
           onPress: () => navigation.navigate('Tabs', { screen: 'Search' }),
         }}
       />

@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { getName } from '../../catalogue/names';
 import { FeastWarning } from '../../components/church/ChurchNotes';
-import { Text, Touchable } from '../../components/ui';
-import { joinDetails } from '../../i18n/localizedText';
+import { Text, Touchable, useJoinDetails } from '../../components/ui';
 import type { NearbyPrayer } from '../../nearby/nearbyChurches';
 import { formatTravelDistance } from '../../nearby/travelText';
 import { getBeirutDate } from '../../schedule/beirutTime';
@@ -17,26 +16,26 @@ import { RADIUS, SIZE, SPACING } from '../../theme/tokens';
 import { VISITOR_SIZE } from '../../theme/visitorSizes';
 import { useNow } from '../../time/nowStore';
 
-function formatWhen(
+function listDetails(
   { occurrence, travel }: NearbyPrayer,
   now: Date,
   text: ScheduleText,
-): string {
+): string[] {
   if (occurrence.startAt <= now) {
-    return text.formatRelativeStart(occurrence, now);
+    return [text.formatRelativeStart(occurrence, now)];
   }
   if (occurrence.eventType === 'mass' && isMidnightTonight(occurrence, now)) {
-    return text.t('schedule.midnightMassTonight');
+    return [text.t('schedule.midnightMassTonight')];
   }
   if (occurrence.startTime === MIDNIGHT) {
-    return text.formatStart(occurrence, now);
+    return [text.formatStart(occurrence, now)];
   }
-  return joinDetails([
+  return [
     occurrence.date === getBeirutDate(now)
       ? text.formatRelativeStart(occurrence, now)
       : text.formatDay(occurrence.date, now),
     formatTravelDistance(travel, text.t),
-  ]);
+  ];
 }
 
 export function PrayerCard({ prayer }: { prayer: NearbyPrayer }): ReactNode {
@@ -45,6 +44,7 @@ export function PrayerCard({ prayer }: { prayer: NearbyPrayer }): ReactNode {
   const navigation = useNavigation();
   const styles = useStyles();
   const { isLargeText } = useTheme();
+  const joinDetails = useJoinDetails();
   const now = useNow();
   const hasStarted = occurrence.startAt <= now;
   const timeColor = hasStarted ? 'accent' : 'text';
@@ -83,7 +83,7 @@ export function PrayerCard({ prayer }: { prayer: NearbyPrayer }): ReactNode {
         {getName(entry.church, text.language)}
       </Text>
       <Text variant="caption" color="textSecondary">
-        {formatWhen(prayer, now, text)}
+        {joinDetails(listDetails(prayer, now, text))}
       </Text>
       <FeastWarning entry={entry} occurrence={occurrence} isCompact />
     </Touchable>

@@ -99,5 +99,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surface,
   },
-  textPill: { paddingHorizontal: SPACING.md },
+  textPill: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
 }));

@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DefaultTypesChip } from '../../components/church/DefaultTypesChip';
-import { SectionTitle, Text } from '../../components/ui';
+import { HorizontalScrollView, SectionTitle, Text } from '../../components/ui';
 import { joinDetails } from '../../i18n/localizedText';
 import {
   listNearbyPrayers,
@@ -37,19 +37,15 @@ export function SoonestStrip({
         </SectionTitle>
       </SectionHeader>
       {prayers.length === 0 ? (
-        <Text variant="caption" color="textSecondary" style={styles.strip}>
+        <Text variant="caption" color="textSecondary" style={styles.noMatch}>
           {t('home.soonest.noMatch')}
         </Text>
       ) : (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.strip}
-        >
+        <HorizontalScrollView>
           {prayers.map(prayer => (
             <PrayerCard key={prayer.occurrence.key} prayer={prayer} />
           ))}
-        </ScrollView>
+        </HorizontalScrollView>
       )}
     </View>
   );
@@ -57,5 +53,5 @@ export function SoonestStrip({
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.sm },
-  strip: { gap: SPACING.sm, paddingHorizontal: GUTTER },
+  noMatch: { paddingHorizontal: GUTTER },
 });

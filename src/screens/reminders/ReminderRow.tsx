@@ -1,3 +1,4 @@
+import { getCalendarDay } from '@naqous/domain';
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
@@ -37,6 +38,7 @@ export function ReminderRow({
   const { churchId } = reminder;
   const entry = useChurchEntry(churchId);
   const churchName = getName(entry?.church ?? reminder, text.language);
+  const weekday = text.formatWeekday(getCalendarDay(reminder.date).weekday);
   const state = nextSlot?.state ?? 'unlisted';
 
   function formatService(): string {
@@ -66,6 +68,11 @@ export function ReminderRow({
         >
           {formatService()}
         </Text>
+        {reminder.repeat !== 'once' && (
+          <Text variant="caption" color="textSecondary">
+            {t(`reminders.${reminder.repeat}`, { weekday })}
+          </Text>
+        )}
         {state !== 'scheduled' && (
           <Stack isInline>
             <Badge label={t(`reminders.states.${state}`)} />

@@ -22,7 +22,7 @@ import { useSetting } from '../../settings/settingsStore';
 import { useNow } from '../../time/nowStore';
 import { ReminderRow } from './ReminderRow';
 
-const REPEATS = ['once', 'always'] as const;
+const GROUPS = ['once', 'repeating'] as const;
 
 export function RemindersScreen({
   navigation,
@@ -64,11 +64,13 @@ export function RemindersScreen({
           }}
         />
       )}
-      {REPEATS.map(repeat => {
-        const groupRows = rows.filter(row => row.reminder.repeat === repeat);
+      {GROUPS.map(group => {
+        const groupRows = rows.filter(
+          ({ reminder }) => (reminder.repeat === 'once') === (group === 'once'),
+        );
         return (
           groupRows.length > 0 && (
-            <Group key={repeat} title={t(`reminders.${repeat}`)}>
+            <Group key={group} title={t(`reminders.${group}`)}>
               {groupRows.map(row => (
                 <ReminderRow key={row.reminder.id} now={now} {...row} />
               ))}

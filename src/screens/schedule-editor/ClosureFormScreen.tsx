@@ -7,9 +7,9 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { useServices } from '../../platform/services';
 import { ChurchGate } from './ChurchGate';
 import type { EditedChurch } from './editedChurch';
+import { BilingualFields } from './forms/BilingualFields';
 import { DateTimeField } from './forms/DateTimeField';
 import { toOptionalText } from './forms/formValues';
-import { NoteFields } from './forms/NoteFields';
 import { RecordForm } from './forms/RecordForm';
 import { useRecordEditor } from './forms/useRecordEditor';
 
@@ -95,10 +95,7 @@ function ClosureForm({
               t('errors.fields.end_before_start'),
           }}
         />
-        <NoteFields
-          labelEn={t('scheduleEditor.fields.reasonEn')}
-          labelAr={t('scheduleEditor.fields.reasonAr')}
-        />
+        <BilingualFields name="note" labelKey="reason" />
       </Stack>
     </RecordForm>
   );

@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import type { LocalCatalogue } from '../../catalogue/catalogue';
 import { sortChurchesByName } from '../../catalogue/sortChurchesByName';
-import { Button, Screen, SearchField } from '../../components/ui';
+import {
+  Button,
+  Screen,
+  SearchField,
+  useBackButton,
+} from '../../components/ui';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useReferencePoint } from '../../nearby/useReferencePoint';
 import { listFacets } from '../../search/listFacets';
@@ -55,6 +60,8 @@ export function CatalogueSearch({
     setTypedQuery('');
     resetFilters();
   }
+
+  useBackButton(isSearching, resetSearch);
 
   return (
     <Screen

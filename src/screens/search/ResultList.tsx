@@ -81,7 +81,11 @@ export function ResultList({
     <EmptyState
       icon={SearchX}
       title={t('search.empty.title')}
-      message={filterSummary || t('search.empty.spellingHint')}
+      message={
+        filterSummary
+          ? t('search.empty.filters', { filters: filterSummary })
+          : t('search.empty.spellingHint')
+      }
       action={
         hasFilters(request.filters)
           ? {

@@ -39,10 +39,12 @@ export function useFilterOptions(
 
   return useMemo(
     () => ({
-      date: listWindowDates(now).map(date => ({
+      date: listWindowDates(now).map((date, index) => ({
         value: date,
         label: text.formatDay(date, now),
-        description: text.formatDate(date),
+        // After tomorrow, the label is already the weekday.
+        description:
+          index < 2 ? text.formatDate(date) : text.formatShortDate(date),
       })),
       eventTypes: EVENT_TYPES.map(type => ({
         value: type,

@@ -1,11 +1,12 @@
-import { EVENT_TYPES } from '@naqous/domain';
 import { useNavigation } from '@react-navigation/native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Group, MultiChoiceSheet, Row } from '../../components/ui';
+import { DefaultTypesSheet } from '../../components/church/DefaultTypesSheet';
+import { useDefaultTypeNames } from '../../components/church/useDefaultTypeNames';
+import { Group, Row } from '../../components/ui';
 import { useScheduleText } from '../../schedule/useScheduleText';
 import { REMINDER_LEAD_MINUTES } from '../../settings/settings';
 import { updateSettings, useSetting } from '../../settings/settingsStore';
@@ -42,12 +43,8 @@ export function PrayerSettings(): ReactNode {
 
 function DefaultTypesRow(): ReactNode {
   const { t } = useTranslation();
-  const text = useScheduleText();
-  const types = useSetting('defaultTypes');
+  const typeNames = useDefaultTypeNames();
   const [isOpen, setIsOpen] = useState(false);
-  const typeNames = types
-    .map(type => text.formatEventType(type))
-    .join(t('common.listSeparator'));
   return (
     <>
       <Row
@@ -56,18 +53,7 @@ function DefaultTypesRow(): ReactNode {
         value={typeNames || t('settings.allTypes')}
         onPress={() => setIsOpen(true)}
       />
-      <MultiChoiceSheet
-        isVisible={isOpen}
-        title={t('settings.defaultTypes')}
-        subtitle={t('settings.defaultTypesHint')}
-        options={EVENT_TYPES.map(value => ({
-          value,
-          label: text.formatEventType(value),
-        }))}
-        values={types}
-        onChange={defaultTypes => updateSettings({ defaultTypes })}
-        onClose={() => setIsOpen(false)}
-      />
+      <DefaultTypesSheet isVisible={isOpen} onClose={() => setIsOpen(false)} />
     </>
   );
 }

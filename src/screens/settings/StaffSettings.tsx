@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LayoutList from 'lucide-react-native/icons/layout-list';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { describeError } from '../../api/describeError';
 import { useAuthStore, useIsSignedIn } from '../../auth/authStore';
 import { signOut } from '../../auth/session';
-import { Dialog, Group, Row } from '../../components/ui';
+import { Banner, Dialog, Group, Row } from '../../components/ui';
 import { isolateLeftToRight } from '../../i18n/localizedText';
 import { useServices } from '../../platform/services';
 import { useAccount } from '../../staff/useAccount';
@@ -38,6 +40,7 @@ function AccountSettings(): ReactNode {
   const services = useServices();
   const { data: user } = useAccount();
   const [isConfirming, setIsConfirming] = useState(false);
+  const signOutRequest = useMutation({ mutationFn: () => signOut(services) });
   return (
     <>
       <Group title={t('staff.title')}>
@@ -66,9 +69,20 @@ function AccountSettings(): ReactNode {
         message={t('auth.signOut.message')}
         confirmLabel={t('auth.signOut.action')}
         isDestructive
-        onConfirm={() => signOut(services)}
-        onCancel={() => setIsConfirming(false)}
-      />
+        isBusy={signOutRequest.isPending}
+        onConfirm={() => signOutRequest.mutate()}
+        onCancel={() => {
+          signOutRequest.reset();
+          setIsConfirming(false);
+        }}
+      >
+        {signOutRequest.error && (
+          <Banner
+            tone="danger"
+            message={describeError(signOutRequest.error, t)}
+          />
+        )}
+      </Dialog>
     </>
   );
 }

@@ -50,6 +50,12 @@ test('the bell stays set after a relaunch', async () => {
   ).toBeSelected();
 });
 
+test('a weekly reminder leaves the rule’s other days unset', async () => {
+  await openChurch('10:00', [1, 7]);
+  await chooseRepeat(/Every Sunday/);
+  expect(screen.getAllByLabelText(/^Reminder set/)).toHaveLength(1);
+});
+
 test('a refused permission explains itself and sets no reminder', async () => {
   const { standIns } = await openChurch();
   standIns.notifications.permission = 'denied';

@@ -32,6 +32,11 @@ async function saveAndGetBody(app: EditorFixture): Promise<unknown> {
   return app.listWrites().at(-1)?.body;
 }
 
+async function pickYearlyDate(date: string): Promise<void> {
+  await pickValue(/A calendar date/, date);
+  await press('button', 'Done');
+}
+
 describe('presets', () => {
   test('a weekly rule needs only its days and time', async () => {
     const app = await openNewRule('09:15');
@@ -52,9 +57,9 @@ describe('presets', () => {
     await press('radio', 'Summer or winter');
     await press('checkbox', 'Sunday');
     await press('button', /^From:/);
-    await pickValue(/A calendar date/, '2027-07-01');
+    await pickYearlyDate('2027-07-01');
     await press('button', /^Until:/);
-    await pickValue(/A calendar date/, '2027-08-31');
+    await pickYearlyDate('2027-08-31');
     expect(await saveAndGetBody(app)).toMatchObject({
       season: { start: { month: 7, day: 1 }, end: { month: 8, day: 31 } },
       overrideLevel: 'season',
@@ -90,9 +95,9 @@ describe('presets', () => {
     await openNewRule('10:00');
     await press('radio', 'A feast day');
     await press('button', /^Feast day/);
-    await pickValue(/A calendar date/, '2027-08-15');
+    await pickYearlyDate('2027-08-15');
     await press('button', /^Repeat daily until/);
-    await pickValue(/A calendar date/, '2027-08-14');
+    await pickYearlyDate('2027-08-14');
     await press('button', 'Save');
     expect(await screen.findByText(/within two weeks/)).toBeOnTheScreen();
   });

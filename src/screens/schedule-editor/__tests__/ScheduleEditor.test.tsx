@@ -140,6 +140,15 @@ describe('the preview', () => {
     expect(screen.getByDisplayValue('Snow')).toBeOnTheScreen();
   });
 
+  test('closing keeps a typed reason until the editor discards it', async () => {
+    await openPreview();
+    await press('button', /^Mass, 10:00/);
+    fireEvent.changeText(screen.getByLabelText(/^Reason/), 'Snow');
+    await press('button', 'Close');
+    await press('button', 'Keep editing');
+    expect(screen.getByDisplayValue('Snow')).toBeOnTheScreen();
+  });
+
   test('cannot cancel offline', async () => {
     const app = await openPreview();
     await press('button', /^Mass, 10:00/);

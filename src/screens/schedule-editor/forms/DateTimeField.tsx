@@ -57,6 +57,7 @@ export function DateTimeField<Values extends FieldValues>({
     <View>
       <SelectField
         {...fieldProps}
+        focusRef={field.ref}
         icon={isDate ? Calendar : Clock}
         valueText={value ? formatValue() : null}
         error={fieldState.error?.message}

@@ -1,12 +1,9 @@
-import {
-  isValidDurationMin,
-  MAX_LENGTHS,
-  SERVICE_LANGUAGES,
-} from '@naqous/domain';
+import { isValidDurationMin, SERVICE_LANGUAGES } from '@naqous/domain';
 import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { FormTextField } from '../../../components/ui';
 import { useScheduleText } from '../../../schedule/useScheduleText';
+import { BilingualFields } from './BilingualFields';
 import { ChoiceField } from './ChoiceField';
 import { parseDurationMin, type ServiceValues } from './formValues';
 
@@ -19,7 +16,7 @@ export function ServiceDetailFields({
   isLanguageOptional = false,
 }: ServiceDetailFieldsProps): ReactNode {
   const { t, formatServiceLanguage } = useScheduleText();
-  const { control, setFocus } = useFormContext<ServiceValues>();
+  const { control } = useFormContext<ServiceValues>();
   const { field } = useController({ control, name: 'serviceLanguage' });
   const languageOptions = SERVICE_LANGUAGES.map(value => ({
     value,
@@ -33,6 +30,7 @@ export function ServiceDetailFields({
         name="durationMin"
         label={t('scheduleEditor.fields.durationMin')}
         inputMode="numeric"
+        enterKeyHint="done"
         rules={{
           validate: (_value, values) =>
             isValidDurationMin(parseDurationMin(values.durationMin)) ||
@@ -48,26 +46,7 @@ export function ServiceDetailFields({
         value={field.value}
         onChange={field.onChange}
       />
-      <FormTextField
-        control={control}
-        name="titleEn"
-        label={t('scheduleEditor.fields.titleEn')}
-        isOptional
-        textDirection="ltr"
-        maxLength={MAX_LENGTHS.title}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('titleAr')}
-      />
-      <FormTextField
-        control={control}
-        name="titleAr"
-        label={t('scheduleEditor.fields.titleAr')}
-        isOptional
-        textDirection="rtl"
-        maxLength={MAX_LENGTHS.title}
-        enterKeyHint="done"
-      />
+      <BilingualFields name="title" />
     </>
   );
 }

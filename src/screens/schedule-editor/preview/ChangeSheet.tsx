@@ -71,6 +71,7 @@ export function ChangeSheet({
         t('common.listSeparator'),
       )}
       subtitle={text.appendTimeZone(text.formatDistantDate(date, now))}
+      isDirty={note !== (exception?.note ?? null) || pickedTime !== null}
       onClose={onClose}
     >
       {exception && (

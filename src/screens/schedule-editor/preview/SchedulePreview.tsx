@@ -40,6 +40,8 @@ export function SchedulePreview({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const schedule = toSchedule(church, denomination);
   const page = getPreviewPage(schedule, denomination, requestedDate, now);
+  const formatUnbrokenDate = (date: string) =>
+    text.formatShortDate(date).replaceAll(' ', '\u00A0');
 
   /** A closure outranks an exception, so it is what the editor has to change. */
   function openOccurrence({
@@ -74,8 +76,8 @@ export function SchedulePreview({
             variant="plain"
             icon={Calendar}
             label={t('scheduleEditor.dateRange', {
-              start: text.formatShortDate(page.startDate),
-              end: text.formatShortDate(page.endDate),
+              start: formatUnbrokenDate(page.startDate),
+              end: formatUnbrokenDate(page.endDate),
             })}
             onPress={() => setIsPickerOpen(true)}
             style={styles.range}

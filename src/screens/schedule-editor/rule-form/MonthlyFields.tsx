@@ -58,6 +58,7 @@ export function MonthlyFields(): ReactNode {
       )}
       {weeks && (
         <Field
+          focusRef={weeksField.ref}
           label={t('scheduleEditor.fields.weeksOfMonth')}
           error={fieldState.error?.message}
         >

@@ -5,9 +5,9 @@ import { Stack, Text } from '../../../components/ui';
 import { MIDNIGHT } from '../../../schedule/occurrence';
 import type { ScheduleText } from '../../../schedule/scheduleText';
 import { useScheduleText } from '../../../schedule/useScheduleText';
+import { BilingualFields } from '../forms/BilingualFields';
 import { DateTimeField } from '../forms/DateTimeField';
 import { EventTypeField } from '../forms/EventTypeField';
-import { NoteFields } from '../forms/NoteFields';
 import { OverrideField } from '../forms/OverrideField';
 import { ServiceDetailFields } from '../forms/ServiceDetailFields';
 import { isFeastPreset } from '../rulePresets';
@@ -92,10 +92,7 @@ export function RuleFormFields({
           {t('scheduleEditor.sections.details')}
         </Text>
         <ServiceDetailFields />
-        <NoteFields
-          labelEn={t('scheduleEditor.fields.noteEn')}
-          labelAr={t('scheduleEditor.fields.noteAr')}
-        />
+        <BilingualFields name="note" />
       </Stack>
       <Stack>
         <Text role="heading" variant="subheading">

@@ -36,6 +36,7 @@ function BoundField({
     <View>
       <SelectField
         {...fieldProps}
+        focusRef={field.ref}
         icon={Calendar}
         valueText={field.value && formatBound(field.value, text)}
         error={fieldState.error?.message}

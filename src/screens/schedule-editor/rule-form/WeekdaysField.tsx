@@ -8,9 +8,6 @@ import { RADIUS, SIZE, SPACING } from '../../../theme/tokens';
 import { ALL_WEEKDAYS } from '../rulePresets';
 import type { RuleValues } from './ruleValues';
 
-/** Four names must fit in one line at 320 pt. */
-const NAME_MAX_SCALE = 1.3;
-
 export function WeekdaysField(): ReactNode {
   const text = useScheduleText();
   const styles = useStyles();
@@ -34,6 +31,7 @@ export function WeekdaysField(): ReactNode {
 
   return (
     <Field
+      focusRef={field.ref}
       label={text.t('scheduleEditor.fields.weekdays')}
       error={fieldState.error?.message}
     >
@@ -53,7 +51,6 @@ export function WeekdaysField(): ReactNode {
                 variant="caption"
                 weight="semibold"
                 color={isChecked ? 'onAccent' : 'text'}
-                maxScale={NAME_MAX_SCALE}
               >
                 {text.formatShortWeekday(weekday)}
               </Text>
@@ -65,11 +62,11 @@ export function WeekdaysField(): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isLargeText }) => ({
   toggles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   toggle: {
     flexGrow: 1,
-    flexBasis: '21%',
+    flexBasis: isLargeText ? '30%' : '21%',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.control,

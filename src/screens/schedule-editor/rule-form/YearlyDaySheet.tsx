@@ -65,27 +65,34 @@ export function YearlyDaySheet({
   const offset =
     value && 'easterOffsetDays' in value ? value.easterOffsetDays : null;
 
-  const footer = offset !== null && !isHolyWeekOnly && (
+  const footer = value !== null && !isHolyWeekOnly && (
     <>
-      <View style={styles.stepper}>
-        <IconButton
-          glyph={Minus}
-          color="accent"
-          label={t('scheduleEditor.yearlyDay.earlier')}
-          isDisabled={offset <= EASTER_OFFSET_DAYS_RANGE.min}
-          onPress={() => onChange({ easterOffsetDays: offset - 1 })}
-        />
-        <Text aria-live="polite" weight="medium" isCentered style={styles.fill}>
-          {formatBound({ easterOffsetDays: offset }, text)}
-        </Text>
-        <IconButton
-          glyph={Plus}
-          color="accent"
-          label={t('scheduleEditor.yearlyDay.later')}
-          isDisabled={offset >= EASTER_OFFSET_DAYS_RANGE.max}
-          onPress={() => onChange({ easterOffsetDays: offset + 1 })}
-        />
-      </View>
+      {offset !== null && (
+        <View style={styles.stepper}>
+          <IconButton
+            glyph={Minus}
+            color="accent"
+            label={t('scheduleEditor.yearlyDay.earlier')}
+            isDisabled={offset <= EASTER_OFFSET_DAYS_RANGE.min}
+            onPress={() => onChange({ easterOffsetDays: offset - 1 })}
+          />
+          <View style={styles.fill}>
+            <Text aria-live="polite" weight="medium" isCentered>
+              {formatBound({ easterOffsetDays: offset }, text)}
+            </Text>
+            <Text variant="caption" color="textSecondary" isCentered>
+              {t('scheduleEditor.yearlyDay.shiftHint')}
+            </Text>
+          </View>
+          <IconButton
+            glyph={Plus}
+            color="accent"
+            label={t('scheduleEditor.yearlyDay.later')}
+            isDisabled={offset >= EASTER_OFFSET_DAYS_RANGE.max}
+            onPress={() => onChange({ easterOffsetDays: offset + 1 })}
+          />
+        </View>
+      )}
       <Button label={t('common.done')} onPress={onClose} />
     </>
   );
@@ -126,9 +133,9 @@ export function YearlyDaySheet({
         value={getPickerDate(value, today)}
         onConfirm={date => {
           const { month, day } = getCalendarDay(date);
+          // The sheet stays open, since iOS cannot dismiss it together with the picker.
           setIsPickerOpen(false);
           onChange({ month, day });
-          onClose();
         }}
         onCancel={() => setIsPickerOpen(false)}
       />
