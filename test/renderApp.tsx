@@ -34,6 +34,11 @@ export interface RenderedApp extends Simulator {
 export async function renderApp(
   options: RenderAppOptions = {},
 ): Promise<RenderedApp> {
+  // Timers of lists, tabs and queries then fire only inside `waitFor` and
+  // `findBy*`, which advance them in `act`. Node's `Response` needs the others.
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
+  });
   const simulator = createSimulator(options);
   const { clock, connectivity, lifecycle } = simulator.standIns;
 
