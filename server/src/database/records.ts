@@ -3,6 +3,7 @@ import { eq, getTableName, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { ApiError } from '../errors/api-error.js';
 import type { Database } from './database.service.js';
+import { changeLog } from './schema/index.js';
 
 export interface VersionedRecord {
   id: string;
@@ -40,11 +41,18 @@ export async function getRecord<Table extends VersionedTable>(
   return row;
 }
 
+/**
+ * Call this only when no record has `values.id`. An id in the change log then
+ * belongs to a deleted record, which a repeated create must not restore.
+ */
 export async function insertRecord<Table extends VersionedTable>(
   db: Database,
   table: Table,
-  values: Table['$inferInsert'],
+  values: Table['$inferInsert'] & { id: string },
 ): Promise<void> {
+  if ((await db.$count(changeLog, eq(changeLog.recordId, values.id))) > 0) {
+    throw new ApiError('not_found', `Record ${values.id} has been deleted`);
+  }
   await db.insert<PgTable>(table).values(values);
 }
 

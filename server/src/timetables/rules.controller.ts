@@ -44,7 +44,7 @@ export class RulesController {
     @CurrentActor() actor: Actor,
     @Body({ schema: ruleCreateSchema }) body: RuleCreate,
   ): Promise<StaffChurch> {
-    return this.writer.create(actor, RULE_KIND, body);
+    return this.timetables.createRule(actor, body);
   }
 
   @Put(':id')
