@@ -7,7 +7,6 @@ import {
   changeLog,
   churches,
   churchRevisions,
-  revisions,
 } from './schema/index.js';
 import { WriteTransaction } from './write-transaction.js';
 
@@ -38,11 +37,11 @@ export class CatalogueWriter {
     read: (db: Database, key: Key) => Promise<Result>,
     work: (transaction: WriteTransaction) => Promise<Key>,
   ): Promise<Result> {
-    return this.database.runTransaction(async db => {
+    return this.database.runQueuedTransaction(async db => {
       const [state] = await db.select().from(catalogueState).for('update');
       const transaction = new WriteTransaction(db);
       const key = await work(transaction);
-      await publishRevision(transaction, state.revision + 1);
+      await publishRevision(transaction, state);
       const actorEmail = author?.email ?? null;
       await insertRows(
         db,
@@ -54,52 +53,41 @@ export class CatalogueWriter {
   }
 }
 
+/**
+ * One statement, since every round trip lengthens the lock. A church that has
+ * never been public gets no row in `church_revisions`, so its id stays private.
+ */
 async function publishRevision(
   transaction: WriteTransaction,
-  revision: number,
+  state: typeof catalogueState.$inferSelect,
 ): Promise<void> {
   const { db, changedChurchIds, hasReferenceDataChanged } = transaction;
   if (changedChurchIds.size === 0 && !hasReferenceDataChanged) {
     return;
   }
-  await db.insert(revisions).values({ revision });
-  await db.update(catalogueState).set({
-    revision,
-    referenceRevision: hasReferenceDataChanged ? revision : undefined,
-  });
-  await stampChurches(transaction);
-  await setChurchRevisions(db, changedChurchIds, revision);
-}
-
-async function stampChurches({
-  db,
-  changedChurchIds,
-  confirmedChurchIds,
-}: WriteTransaction): Promise<void> {
-  const isConfirmed = isAnyId(churches.id, confirmedChurchIds);
-  await db
-    .update(churches)
-    .set({
-      updatedAt: sql`now()`,
-      timesConfirmedAt: sql`case when ${isConfirmed} then now() else ${churches.timesConfirmedAt} end`,
-    })
-    .where(isAnyId(churches.id, changedChurchIds));
-}
-
-/** A church that has never been public gets no row, so its id stays private. */
-async function setChurchRevisions(
-  db: Database,
-  churchIds: Set<string>,
-  revision: number,
-): Promise<void> {
-  await db
-    .update(churchRevisions)
-    .set({ revision })
-    .where(isAnyId(churchRevisions.churchId, churchIds));
+  const revision = state.revision + 1;
+  const referenceRevision = hasReferenceDataChanged
+    ? revision
+    : state.referenceRevision;
+  const isConfirmed = isAnyId(churches.id, transaction.confirmedChurchIds);
   await db.execute(sql`
-    insert into ${churchRevisions} (church_id, revision)
-    select ${churches.id}, ${revision}::bigint from ${churches}
-    where ${isAnyId(churches.id, churchIds)}
-      and ${churches.published} and not ${churches.hidden}
-    on conflict do nothing`);
+    with new_revision as (
+      insert into revisions (revision) values (${revision})
+    ), new_state as (
+      update catalogue_state
+      set revision = ${revision}, reference_revision = ${referenceRevision}
+    ), changed_churches as (
+      update churches set updated_at = now(),
+        times_confirmed_at = case when ${isConfirmed} then now() else times_confirmed_at end
+      where ${isAnyId(churches.id, changedChurchIds)}
+      returning id, published and not hidden as is_public
+    )
+    insert into church_revisions (church_id, revision)
+    select church_id, ${revision}::bigint from (
+      select id as church_id from changed_churches where is_public
+      union
+      select church_id from church_revisions
+      where ${isAnyId(churchRevisions.churchId, changedChurchIds)}
+    ) as ever_public
+    on conflict (church_id) do update set revision = excluded.revision`);
 }

@@ -6,6 +6,7 @@ import { describeError } from '../errors/describe-error.js';
 import { Settings } from '../settings/settings.js';
 import { getConnectionConfig } from './connection.js';
 import { isDatabaseUnavailable } from './database-errors.js';
+import { TaskQueue } from './task-queue.js';
 
 /** The pool or an open transaction; both run the same queries. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
@@ -17,6 +18,7 @@ const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 export class DatabaseService implements OnApplicationShutdown {
   readonly db: Database;
   private readonly pool: pg.Pool;
+  private readonly queue: TaskQueue;
   private readonly logger = new Logger(DatabaseService.name);
 
   constructor(settings: Settings) {
@@ -34,6 +36,7 @@ export class DatabaseService implements OnApplicationShutdown {
       client.on('error', error => this.logger.warn(describeError(error))),
     );
     this.db = drizzle(this.pool, DRIZZLE_CONFIG);
+    this.queue = new TaskQueue(settings.databaseTimeoutMs);
   }
 
   /**
@@ -54,6 +57,16 @@ export class DatabaseService implements OnApplicationShutdown {
     } finally {
       client.release(isConnectionSuspect);
     }
+  }
+
+  /**
+   * For transactions that all take the same lock. They wait in this process and
+   * not in PostgreSQL, where each would keep a connection from the readers.
+   */
+  runQueuedTransaction<Result>(
+    work: (db: Database) => Promise<Result>,
+  ): Promise<Result> {
+    return this.queue.enqueueTask(() => this.runTransaction(work));
   }
 
   /** Runs several reads against one consistent snapshot. */
