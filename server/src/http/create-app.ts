@@ -40,7 +40,7 @@ export async function createApp(
   });
   registerBodyLimits(adapter.getInstance());
   registerCacheControl(adapter.getInstance());
-  registerDraining(adapter.getInstance());
+  registerDraining(adapter.getInstance(), settings.shutdownTimeoutMs);
   registerRequestLog(adapter.getInstance());
   const app = await NestFactory.create<NestFastifyApplication>(
     rootModule,

@@ -29,6 +29,7 @@ export const settingsSchema = z.object({
   DATABASE_TIMEOUT_MS: countSchema.default(30_000),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  SHUTDOWN_TIMEOUT_MS: countSchema.default(25_000),
   TRUSTED_PROXIES: createListSchema(proxySchema),
   CORS_ORIGINS: createListSchema(originSchema),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(0).default(3000),
@@ -47,6 +48,7 @@ export class Settings {
   readonly databaseTimeoutMs: number;
   readonly host: string;
   readonly port: number;
+  readonly shutdownTimeoutMs: number;
   readonly trustedProxies: string[];
   readonly corsOrigins: string[];
   /** 0 turns the limit off, for a proxy that applies its own. */
@@ -66,6 +68,7 @@ export class Settings {
     this.databaseTimeoutMs = values.DATABASE_TIMEOUT_MS;
     this.host = values.HOST;
     this.port = values.PORT;
+    this.shutdownTimeoutMs = values.SHUTDOWN_TIMEOUT_MS;
     this.trustedProxies = values.TRUSTED_PROXIES;
     this.corsOrigins = values.CORS_ORIGINS;
     this.rateLimitPerMinute = values.RATE_LIMIT_PER_MINUTE;
