@@ -1,38 +1,28 @@
-import { eq, gt, type SQL, sql } from 'drizzle-orm';
+import { gt, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../database/database.service.js';
-import {
-  catalogueState,
-  churchRevisions,
-  revisions,
-} from '../database/schema/index.js';
+import { churchRevisions } from '../database/schema/index.js';
 import type { ChurchChange, Cursor } from './cursor.js';
 
-export interface CatalogueHead {
+type CatalogueHead = {
   revision: number;
   token: string;
   referenceRevision: number;
   /** False for a cursor from before a restore, or older than the history kept. */
   isCursorKnown: boolean;
-}
+};
 
+/** Runs for every request, so it is plain SQL. pg reads a bigint as a string. */
 export async function readHead(
   db: Database,
   cursor: Cursor | null,
 ): Promise<CatalogueHead> {
-  const isCursorKnown: SQL<boolean> = cursor
-    ? sql`exists (select from revisions as known
-        where known.revision = ${cursor.revision} and known.token = ${cursor.token})`
-    : sql`false`;
-  const [head] = await db
-    .select({
-      revision: revisions.revision,
-      token: revisions.token,
-      referenceRevision: catalogueState.referenceRevision,
-      isCursorKnown,
-    })
-    .from(catalogueState)
-    .innerJoin(revisions, eq(revisions.revision, catalogueState.revision));
-  return head;
+  const { rows } = await db.execute<CatalogueHead>(sql`
+    select revision::float8, token, reference_revision::float8 as "referenceRevision",
+      exists (select from revisions as known
+        where known.revision = ${cursor?.revision ?? null}
+          and known.token = ${cursor?.token ?? null}) as "isCursorKnown"
+    from catalogue_state join revisions using (revision)`);
+  return rows[0];
 }
 
 function isAfterCursor({ revision, lastChange }: Cursor): SQL {

@@ -3,7 +3,7 @@ import { gzip } from 'node:zlib';
 import { Injectable } from '@nestjs/common';
 import { DatabaseService } from '../database/database.service.js';
 import { Settings } from '../settings/settings.js';
-import { type CatalogueHead, readHead } from './catalogue.repository.js';
+import { readHead } from './catalogue.repository.js';
 import { type Cursor, decodeCursor } from './cursor.js';
 import { PageCache } from './page-cache.js';
 import { readPage } from './read-page.js';
@@ -32,7 +32,7 @@ export class CatalogueService {
     const requestedCursor = decodeCursor(since);
     const head = await readHead(this.database.db, requestedCursor);
     const cursor = head.isCursorKnown ? requestedCursor : null;
-    const key = getCacheKey(cursor, head);
+    const key = getCacheKey(cursor);
     const page =
       (await this.findRecentInnerPage(key)) ??
       (await this.cache.getPage(key, head.token, () => this.buildPage(cursor)));
@@ -70,11 +70,11 @@ export class CatalogueService {
 }
 
 /** Holds only what decides a page's content, so that more cursors share it. */
-function getCacheKey(cursor: Cursor | null, head: CatalogueHead): string {
+function getCacheKey(cursor: Cursor | null): string {
   return JSON.stringify(
     cursor && [
       cursor.lastChange ?? cursor.revision,
-      head.referenceRevision > cursor.revision,
+      cursor.referenceRevision,
       cursor.zoneDigest,
     ],
   );

@@ -6,6 +6,8 @@ const cursorSchema = z.object({
   /** The newest revision when the cursor was issued, with its token. */
   revision: revisionSchema,
   token: z.guid(),
+  /** The revision of the denominations and groupings that the client holds. */
+  referenceRevision: revisionSchema,
   /** Identifies the time zone rules that the client holds. */
   zoneDigest: z.string().max(64),
   /** The last change sent; `null` when the client has all up to `revision`. */

@@ -18,7 +18,11 @@ export class PageCache<Page> {
 
   /** Returns the newest page under `key`, whatever its head, without a build. */
   peekPage(key: string): Promise<Page> | undefined {
-    return this.entries.get(key)?.page;
+    const entry = this.entries.get(key);
+    if (entry) {
+      this.markRecentlyUsed(key, entry);
+    }
+    return entry?.page;
   }
 
   getPage(

@@ -41,6 +41,7 @@ export async function readPage(
     cursor: encodeCursor({
       revision: head.revision,
       token: head.token,
+      referenceRevision: head.referenceRevision,
       zoneDigest: ZONE_DIGEST,
       lastChange: hasMore ? changes[changes.length - 1] : null,
     }),
@@ -49,7 +50,7 @@ export async function readPage(
     churches,
     removedChurchIds: cursor ? changedIds.filter(id => !publicIds.has(id)) : [],
   };
-  if (!cursor || head.referenceRevision > cursor.revision) {
+  if (cursor?.referenceRevision !== head.referenceRevision) {
     page.denominations = await listDenominations(db);
     page.groupings = await listGroupings(db);
   }

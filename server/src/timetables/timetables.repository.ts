@@ -1,19 +1,16 @@
 import type { EasterCalendar } from '@naqous/domain';
-import { eq, getTableColumns } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/database.service.js';
 import { isAnyId } from '../database/queries.js';
 import {
   churches,
   type ClosureRow,
-  closures,
   denominations,
   type EventRow,
-  events,
   type ExceptionRow,
   exceptions,
   groupings,
   type RuleRow,
-  rules,
 } from '../database/schema/index.js';
 import { toIsoInstant } from '../time/beirut-time.js';
 
@@ -24,11 +21,60 @@ export interface Timetable {
   closures: ClosureRow[];
 }
 
-/** Reads the timetables of all `owners` in four queries, in a stable order. */
+type StoredEntries = {
+  rules: RuleRow[];
+  events: EventRow[];
+  exceptions: (ExceptionRow & { churchId: string })[];
+  closures: ClosureRow[];
+};
+
+/**
+ * Every sync and every write reads this, so it is one statement that returns
+ * JSON: Drizzle's row mapping took longer than the query.
+ */
+async function readEntries(
+  db: Database,
+  churchIds: string[],
+): Promise<StoredEntries> {
+  const isRequested = sql`church_id = any(${sql.param(churchIds)}::uuid[])`;
+  const { rows } = await db.execute<StoredEntries>(sql`
+    select
+      (select coalesce(json_agg(entry order by "startTime", id), '[]') from (
+        select id, church_id as "churchId", event_type as "eventType",
+          title_en as "titleEn", title_ar as "titleAr", weekdays,
+          left(start_time::text, 5) as "startTime", duration_min as "durationMin",
+          service_language as "serviceLanguage", valid_from as "validFrom",
+          valid_until as "validUntil", weeks_of_month as "weeksOfMonth",
+          day_of_month as "dayOfMonth", season, note_en as "noteEn",
+          note_ar as "noteAr", override_level as "overrideLevel", version
+        from rules where ${isRequested}) as entry) as rules,
+      (select coalesce(json_agg(entry order by date, "startTime", id), '[]') from (
+        select id, church_id as "churchId", event_type as "eventType",
+          title_en as "titleEn", title_ar as "titleAr",
+          service_language as "serviceLanguage", date,
+          left(start_time::text, 5) as "startTime", duration_min as "durationMin",
+          note, override_level as "overrideLevel", version
+        from events where ${isRequested}) as entry) as events,
+      (select coalesce(json_agg(entry order by date, id), '[]') from (
+        select exceptions.id, church_id as "churchId", rule_id as "ruleId", date, action,
+          left(new_start_time::text, 5) as "newStartTime", note, exceptions.version
+        from exceptions join rules on rules.id = rule_id
+        where ${isRequested}) as entry) as exceptions,
+      (select coalesce(json_agg(entry order by "startDate", id), '[]') from (
+        select id, church_id as "churchId", start_date as "startDate",
+          end_date as "endDate", note_en as "noteEn", note_ar as "noteAr", version
+        from closures where ${isRequested}) as entry) as closures`);
+  return rows[0];
+}
+
+/** Adds its timetable to each of `owners`, with the entries in a stable order. */
 export async function attachTimetables<Owner extends { id: string }>(
   db: Database,
   owners: Owner[],
 ): Promise<(Owner & Timetable)[]> {
+  if (owners.length === 0) {
+    return [];
+  }
   const results = owners.map((owner): Owner & Timetable => ({
     ...owner,
     rules: [],
@@ -37,46 +83,18 @@ export async function attachTimetables<Owner extends { id: string }>(
     closures: [],
   }));
   const resultsById = new Map(results.map(result => [result.id, result]));
-  const ids = [...resultsById.keys()];
-  if (ids.length === 0) {
-    return [];
-  }
-
-  const ruleRows = await db
-    .select()
-    .from(rules)
-    .where(isAnyId(rules.churchId, ids))
-    .orderBy(rules.startTime, rules.id);
-  for (const rule of ruleRows) {
+  const entries = await readEntries(db, [...resultsById.keys()]);
+  for (const rule of entries.rules) {
     resultsById.get(rule.churchId)?.rules.push(rule);
   }
-
-  const eventRows = await db
-    .select()
-    .from(events)
-    .where(isAnyId(events.churchId, ids))
-    .orderBy(events.date, events.startTime, events.id);
-  for (const event of eventRows) {
+  for (const event of entries.events) {
     const startAt = toIsoInstant(event.date, event.startTime);
     resultsById.get(event.churchId)?.events.push({ ...event, startAt });
   }
-
-  const exceptionRows = await db
-    .select({ ...getTableColumns(exceptions), churchId: rules.churchId })
-    .from(exceptions)
-    .innerJoin(rules, eq(rules.id, exceptions.ruleId))
-    .where(isAnyId(rules.churchId, ids))
-    .orderBy(exceptions.date, exceptions.id);
-  for (const { churchId, ...exception } of exceptionRows) {
+  for (const { churchId, ...exception } of entries.exceptions) {
     resultsById.get(churchId)?.exceptions.push(exception);
   }
-
-  const closureRows = await db
-    .select()
-    .from(closures)
-    .where(isAnyId(closures.churchId, ids))
-    .orderBy(closures.startDate, closures.id);
-  for (const closure of closureRows) {
+  for (const closure of entries.closures) {
     resultsById.get(closure.churchId)?.closures.push(closure);
   }
   return results;

@@ -46,3 +46,15 @@ it('does not keep a failed build', async () => {
     NEW_PAGE,
   );
 });
+
+it('keeps a page that is peeked at while many others are built', async () => {
+  const cache = new PageCache<Buffer>();
+  await cache.getPage('snapshot', 'head 1', async () => OLD_PAGE);
+
+  for (let index = 0; index < 1000; index++) {
+    await cache.peekPage('snapshot');
+    await cache.getPage(`cursor ${index}`, 'head 1', async () => NEW_PAGE);
+  }
+
+  expect(await cache.peekPage('snapshot')).toBe(OLD_PAGE);
+});
