@@ -2,6 +2,7 @@ import { decodeGazetteer } from '@naqous/domain';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { version as appVersion } from '../../package.json';
 import { createApiClient } from '../api/client';
+import { fetchWithoutTimers } from '../api/fetchWithoutTimers';
 import { createApiRoutingService } from '../nearby/createApiRoutingService';
 import type { Services } from '../platform/services';
 import { getApiUrl } from './apiUrl';
@@ -18,7 +19,10 @@ import { share } from './share';
 import { clock, lifecycle, links, locale } from './system';
 
 export function createNativeServices(launchProps: LaunchProps): Services {
-  const api = createApiClient({ baseUrl: getApiUrl() });
+  const api = createApiClient({
+    baseUrl: getApiUrl(),
+    fetch: fetchWithoutTimers,
+  });
   return {
     api,
     appVersion,
