@@ -16,17 +16,28 @@ export async function signIn(
   useAuthStore.setState({ isRestoring: false, token, hasSessionEnded: false });
 }
 
-/** The phone forgets the token even when the server cannot be told. */
+/**
+ * Needs either the keychain or the server to drop the token. If neither does,
+ * it rejects, because the next launch would be signed in again.
+ */
 export async function signOut({
   api,
   keychain,
 }: SessionServices): Promise<void> {
   const headers = { Authorization: `Bearer ${useAuthStore.getState().token}` };
+  const revokeToken = () =>
+    callApi(signal => api.POST('/auth/sign-out', { headers, signal }));
+  const isDeleted = await keychain.deleteToken().then(
+    () => true,
+    () => false,
+  );
+  if (!isDeleted) {
+    await revokeToken();
+  }
   useAuthStore.setState({ token: null, hasSessionEnded: false });
-  await Promise.allSettled([
-    keychain.deleteToken(),
-    callApi(signal => api.POST('/auth/sign-out', { headers, signal })),
-  ]);
+  if (isDeleted) {
+    await revokeToken().catch(() => {});
+  }
 }
 
 /** Forgets a token that the server has refused. */

@@ -9,14 +9,14 @@ const CREDENTIALS = { email: 'rita@naqous.test', code: '123456' };
 const UNAUTHENTICATED = createErrorReply(401, 'unauthenticated');
 
 async function startSession(keychainOverrides = {}) {
-  const { services, fakeServer } = createSimulator({
+  const { services, fakeServer, standIns } = createSimulator({
     keychainItems: { token: 'stored-token' },
     routes: { 'POST /auth/verify': { body: { token: 'new-token' } } },
   });
   Object.assign(services.keychain, keychainOverrides);
   startAuth(services);
   await waitFor(() => expect(useAuthStore.getState().isRestoring).toBe(false));
-  return { services, fakeServer };
+  return { services, fakeServer, standIns };
 }
 
 test('a staff route carries the stored token', async () => {
@@ -83,6 +83,31 @@ test('an unreadable keychain starts signed out', async () => {
   await startSession({ readToken: () => Promise.reject(new Error('Locked')) });
 
   expect(useAuthStore.getState().token).toBeNull();
+});
+
+test('an unreadable keychain is read again in the foreground', async () => {
+  const readToken = jest
+    .fn()
+    .mockRejectedValueOnce(new Error('Locked'))
+    .mockResolvedValue('stored-token');
+  const { standIns } = await startSession({ readToken });
+
+  standIns.lifecycle.enterForeground();
+
+  await waitFor(() =>
+    expect(useAuthStore.getState().token).toBe('stored-token'),
+  );
+});
+
+test('signing out fails when neither the keychain nor the server drops the token', async () => {
+  const { services, fakeServer } = await startSession({
+    deleteToken: () => Promise.reject(new Error('Locked')),
+  });
+  fakeServer.switches.isOffline = true;
+
+  await expect(signOut(services)).rejects.toThrow();
+
+  expect(useAuthStore.getState().token).toBe('stored-token');
 });
 
 test('an unwritable keychain still signs in', async () => {

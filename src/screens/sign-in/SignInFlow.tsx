@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useBackButton } from '../../components/ui';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { useCodeRequest } from './useCodeRequest';
@@ -16,6 +17,8 @@ export function SignInFlow({
     codeRequest.reset();
     setStep(nextStep);
   }
+
+  useBackButton(step === 'code', () => showStep('email'));
 
   return step === 'email' ? (
     <EmailStep

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAuthStore } from '../../auth/authStore';
 import { useCatalogueStore } from '../../catalogue/catalogueStore';
 import { CataloguePlaceholder } from '../../components/church/CataloguePlaceholder';
@@ -34,6 +34,13 @@ export function StaffGate({ children }: { children: ReactNode }): ReactNode {
     account.data !== undefined &&
     !account.isPlaceholderData;
 
+  // A field of the invisible screen must not keep the keyboard.
+  useEffect(() => {
+    if (isSignedOut) {
+      Keyboard.dismiss();
+    }
+  }, [isSignedOut]);
+
   return (
     <>
       {user && hasCatalogue && (
@@ -59,5 +66,6 @@ export function StaffGate({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   visible: { flex: 1 },
-  hidden: { display: 'none' },
+  // iOS does not mount a view with `display: 'none'`, nor the discard dialog inside it.
+  hidden: { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none' },
 });

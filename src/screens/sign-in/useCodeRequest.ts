@@ -16,6 +16,11 @@ export interface CodeRequest {
   reset(): void;
 }
 
+/** The server refuses a request within the resend interval of the last code, which is still valid. */
+function hasRecentCode({ body }: ApiError): boolean {
+  return (body?.retryAfterS ?? Infinity) <= SIGN_IN_RESEND_INTERVAL_S;
+}
+
 export function useCodeRequest(): CodeRequest {
   const { api, clock } = useServices();
   const [deadlineMs, setDeadlineMs] = useState(0);
@@ -54,7 +59,16 @@ export function useCodeRequest(): CodeRequest {
     isPending,
     error,
     remainingS,
-    send: (email, onSent) => mutate(email, { onSuccess: onSent }),
+    send: (email, onSent) =>
+      mutate(email, {
+        onSuccess: onSent,
+        onError(failure) {
+          if (hasRecentCode(failure)) {
+            reset();
+            onSent();
+          }
+        },
+      }),
     reset,
   };
 }

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import {
   createErrorReply,
   type RouteTable,
@@ -30,6 +31,8 @@ async function requestCode() {
   await fillField('E-mail address', ' rita@naqous.test ');
   await pressControl('Send code');
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 test('Settings leads to sign-in', async () => {
   await renderApp({ screen: { name: 'Settings' } });
@@ -122,6 +125,22 @@ test('a code that arrived earlier needs no new request', async () => {
   expect(listRequests(app, 'POST /auth/request')).toEqual([]);
 });
 
+test('Android’s back button returns from the code to the address', async () => {
+  await openSignIn();
+  await screen.findByLabelText('E-mail address');
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await requestCode();
+  await screen.findByLabelText('6-digit code');
+
+  const [[, pressBack]] = addListener.mock.calls;
+  await act(async () => pressBack({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+  expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(
+    'rita@naqous.test',
+  );
+});
+
 test('a rate limit is explained', async () => {
   await openSignIn({
     'POST /auth/request': createErrorReply(429, 'rate_limited'),
@@ -130,6 +149,21 @@ test('a rate limit is explained', async () => {
   await requestCode();
 
   expect(await screen.findByText(/Too many tries/)).toBeOnTheScreen();
+});
+
+test('a repeated request within a minute goes on to the code that was sent', async () => {
+  await openSignIn({
+    'POST /auth/request': {
+      status: 429,
+      body: { code: 'rate_limited', message: '', retryAfterS: 45 },
+    },
+  });
+
+  await requestCode();
+
+  expect(
+    await screen.findByText('You can ask for a new code in 0:45'),
+  ).toBeOnTheScreen();
 });
 
 test('a request without a connection is explained', async () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { createErrorReply } from '../../../../dev/fake-server/routeTable';
 import { SAINT_GEORGE } from '../../../../dev/fake-server/staffFixtures';
 import { buildStaffUser } from '../../../../dev/fake-server/staffOptions';
@@ -51,6 +52,19 @@ test('staff data is not shown after the session ends', async () => {
   await saveWithExpiredToken();
 
   expect(screen.queryByLabelText('Name in English')).toBeNull();
+});
+
+test('the discard question is outside any view with display none, which iOS does not mount', async () => {
+  await saveWithExpiredToken();
+
+  await pressControl('Back');
+
+  const question = screen.getByText('Discard your changes?', {
+    includeHiddenElements: true,
+  });
+  for (let view = question.parent; view; view = view.parent) {
+    expect(StyleSheet.flatten(view.props.style)?.display).not.toBe('none');
+  }
 });
 
 test('typed input survives signing in again', async () => {
