@@ -8,6 +8,7 @@ import { useStaffQuery } from './useStaffQuery';
 /** Cached only while a screen shows it, so that no form opens on an old copy. */
 export function useStaffChurch(
   churchId: string,
+  { enabled = true }: { enabled?: boolean } = {},
 ): UseQueryResult<StaffChurch, ApiError> {
   const { api } = useServices();
   return useStaffQuery(
@@ -17,6 +18,6 @@ export function useStaffChurch(
         params: { path: { id: churchId } },
         signal,
       }),
-    { gcTime: 0 },
+    { enabled, gcTime: 0 },
   );
 }

@@ -16,6 +16,7 @@ const STALE_DATA_CODES: ApiErrorCode[] = [
 interface StaffWriteOptions<Data> {
   timeoutMs?: number;
   onSuccess?(data: Data): void;
+  onError?(error: ApiError): void;
 }
 
 /** What a save bar or dialog shows of a write. */
@@ -33,7 +34,7 @@ export function useStaffWrite<Variables, Data>(
     variables: Variables,
     signal: AbortSignal,
   ) => Promise<ApiReply<Data>>,
-  { timeoutMs, onSuccess }: StaffWriteOptions<Data> = {},
+  { timeoutMs, onSuccess, onError }: StaffWriteOptions<Data> = {},
 ): UseMutationResult<Data, ApiError, Variables> {
   const refreshData = useStaffRefresh();
   const runningWrite = useRef<Promise<Data> | null>(null);
@@ -45,10 +46,14 @@ export function useStaffWrite<Variables, Data>(
       onSuccess?.(data);
       void refreshData();
     },
-    // Awaited, so that the newer record is at hand when the error appears.
     async onError(error) {
+      onError?.(error);
       if (STALE_DATA_CODES.includes(error.code)) {
+        // Awaited, so that the newer record is loaded when the error appears.
         await refreshData();
+      } else if (error.code === 'unreachable') {
+        // The server may have stored the write and only its reply be lost.
+        void refreshData();
       }
     },
   });

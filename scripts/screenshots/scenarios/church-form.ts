@@ -45,6 +45,16 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'moved-pin',
+    options: editOptions,
+    async run({ page, t }) {
+      await page
+        .getByTestId('map-surface')
+        .click({ position: { x: 90, y: 60 } });
+      await page.getByText(t('staff.position.undo')).scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'groupings',
     options: newOptions,
     run: context => pressButton(context, `${context.t('staff.grouping')}:`),

@@ -27,30 +27,32 @@ export function ChurchFilterBar({
       <ChipRow isScrollable>
         <CriterionChip
           title={t('staff.filter.district')}
-          options={filter.districts}
+          listOptions={() => filter.listDistricts()}
           value={criteria.district}
           onChange={district => update({ district, town: null })}
         />
         <CriterionChip
           title={t('staff.filter.town')}
-          options={filter.towns}
+          listOptions={() => filter.listTowns(criteria.district)}
           value={criteria.town}
           onChange={town => update({ town })}
         />
         {inScope.length > 1 && (
           <CriterionChip
             title={t('staff.grouping')}
-            options={inScope.map(toGroupingChoice)}
+            listOptions={() => inScope.map(toGroupingChoice)}
             value={criteria.groupingId}
             onChange={groupingId => update({ groupingId })}
           />
         )}
         <CriterionChip
           title={t('staff.filter.status')}
-          options={CHURCH_FLAGS.map(flag => ({
-            value: flag,
-            label: t(`staff.flags.${flag}`),
-          }))}
+          listOptions={() =>
+            CHURCH_FLAGS.map(flag => ({
+              value: flag,
+              label: t(`staff.flags.${flag}`),
+            }))
+          }
           value={criteria.flag}
           onChange={flag => update({ flag })}
         />
@@ -61,19 +63,21 @@ export function ChurchFilterBar({
 
 interface CriterionChipProps<Value> {
   title: string;
-  options: Choice<Value>[];
+  /** Called only once the chip is used, since listing districts is slow. */
+  listOptions(): Choice<Value>[];
   value: Value | null;
   onChange(value: Value | null): void;
 }
 
 function CriterionChip<Value extends string>({
   title,
-  options,
+  listOptions,
   value,
   onChange,
 }: CriterionChipProps<Value>): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const options = isOpen || value !== null ? listOptions() : [];
   const selected = options.find(option => option.value === value);
   return (
     <>

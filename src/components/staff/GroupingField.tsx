@@ -10,11 +10,13 @@ interface GroupingFieldProps {
   value: string | null;
   onChange(groupingId: string): void;
   label?: string;
+  hint?: string;
   error?: string;
 }
 
 export function GroupingField({
   label,
+  hint,
   error,
   ...sheetProps
 }: GroupingFieldProps): ReactNode {
@@ -25,6 +27,7 @@ export function GroupingField({
     <>
       <SelectField
         label={label ?? t('staff.grouping')}
+        hint={hint}
         error={error}
         valueText={
           selected

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useIsOnline } from '../../connectivity/connectivityStore';
 import type { WriteState } from '../../staff/useStaffWrite';
 import { Button } from '../ui';
@@ -33,7 +34,11 @@ export function SaveBar({
         variant={variant}
         isBusy={write.isPending}
         isDisabled={isDisabled || !isOnline}
-        onPress={onSave}
+        onPress={() => {
+          // With the keyboard open, a failure notice would leave no room for the form.
+          Keyboard.dismiss();
+          onSave();
+        }}
       />
     </>
   );

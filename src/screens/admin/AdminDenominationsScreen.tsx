@@ -8,7 +8,7 @@ import { joinDetails } from '../../i18n/localizedText';
 import { useScheduleText } from '../../schedule/useScheduleText';
 import { useStaffRefresh } from '../../staff/useStaffRefresh';
 import { DenominationFormSheet } from './DenominationFormSheet';
-import { useDenominations } from './useDenominations';
+import { useDenominations } from '../../staff/useDenominations';
 
 export function AdminDenominationsScreen(): ReactNode {
   const { t } = useTranslation();

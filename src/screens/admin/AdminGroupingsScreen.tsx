@@ -11,7 +11,7 @@ import { useGroupings, type GroupingOption } from '../../staff/useGroupings';
 import { useStaffChurches } from '../../staff/useStaffChurches';
 import { useStaffRefresh } from '../../staff/useStaffRefresh';
 import { GroupingFormSheet } from './GroupingFormSheet';
-import { useDenominations } from './useDenominations';
+import { useDenominations } from '../../staff/useDenominations';
 
 export function AdminGroupingsScreen({
   navigation,

@@ -4,10 +4,10 @@ import { Controller, FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Denomination, Schemas } from '../../api/types';
 import { SaveBar } from '../../components/staff/SaveBar';
+import { SessionSheet } from '../../components/staff/SessionSheet';
 import { Chip, ChipRow, Field, SegmentedControl } from '../../components/ui';
 import { useServices } from '../../platform/services';
 import { useScheduleText } from '../../schedule/useScheduleText';
-import { FormSheet } from './FormSheet';
 import { ReferenceNameFields } from './ReferenceNameFields';
 import { RemoveRecordButton } from './RemoveRecordButton';
 import { useReferenceForm } from './useReferenceForm';
@@ -53,7 +53,7 @@ export function DenominationFormSheet({
   });
 
   return (
-    <FormSheet
+    <SessionSheet
       title={denomination?.name ?? t('admin.denominations.add')}
       isDirty={form.formState.isDirty}
       onClose={onClose}
@@ -111,6 +111,6 @@ export function DenominationFormSheet({
           onRemoved={onClose}
         />
       )}
-    </FormSheet>
+    </SessionSheet>
   );
 }

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
 import { ChoiceField } from '../../components/staff/ChoiceField';
 import { SaveBar } from '../../components/staff/SaveBar';
+import { SessionSheet } from '../../components/staff/SessionSheet';
 import { Banner, Field, SegmentedControl } from '../../components/ui';
 import { useServices } from '../../platform/services';
 import type { GroupingOption } from '../../staff/useGroupings';
-import { FormSheet } from './FormSheet';
 import { ReferenceNameFields } from './ReferenceNameFields';
 import { RemoveRecordButton } from './RemoveRecordButton';
-import { useDenominations } from './useDenominations';
+import { useDenominations } from '../../staff/useDenominations';
 import { useReferenceForm } from './useReferenceForm';
 
 interface GroupingFormSheetProps {
@@ -49,7 +49,7 @@ export function GroupingFormSheet({
   });
 
   return (
-    <FormSheet
+    <SessionSheet
       title={option?.name ?? t('admin.groupings.add')}
       subtitle={option?.denominationName}
       isDirty={form.formState.isDirty}
@@ -113,6 +113,6 @@ export function GroupingFormSheet({
           onRemoved={onClose}
         />
       )}
-    </FormSheet>
+    </SessionSheet>
   );
 }

@@ -6,10 +6,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/types';
-import { useIsSignedIn } from '../../auth/authStore';
 import { getName } from '../../catalogue/names';
 import { WriteNotice } from '../../components/staff/WriteNotice';
-import { Group, Row, Sheet, showToast } from '../../components/ui';
+import { SessionSheet } from '../../components/staff/SessionSheet';
+import { Group, Row, showToast } from '../../components/ui';
 import { useIsOnline } from '../../connectivity/connectivityStore';
 import { pickLocalized } from '../../i18n/localizedText';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -33,7 +33,6 @@ export function RecordSheet({
   const navigation = useNavigation();
   const { api } = useServices();
   const isOnline = useIsOnline();
-  const isSignedIn = useIsSignedIn();
   const { id, recordType, churchId } = record;
   const isChurch = recordType === 'church';
   const isScheduleEntry = churchId !== null && !isChurch;
@@ -65,12 +64,7 @@ export function RecordSheet({
   }
 
   return (
-    <Sheet
-      isVisible={isSignedIn}
-      title={name}
-      subtitle={description}
-      onClose={onClose}
-    >
+    <SessionSheet title={name} subtitle={description} onClose={onClose}>
       {churchId && (
         <Group>
           {isChurch && (
@@ -109,6 +103,6 @@ export function RecordSheet({
         }
         onRemoved={onClose}
       />
-    </Sheet>
+    </SessionSheet>
   );
 }

@@ -4,7 +4,7 @@ import type { Schemas } from '../../api/types';
 import { DestructiveButton } from '../../components/staff/DestructiveButton';
 import { showToast } from '../../components/ui';
 import { useServices } from '../../platform/services';
-import { useStaffWrite } from '../../staff/useStaffWrite';
+import { useStaffDelete } from '../../staff/useStaffDelete';
 
 const DELETE_PATHS = {
   church: '/churches/{id}',
@@ -34,17 +34,15 @@ export function RemoveRecordButton({
   const { t } = useTranslation();
   const { api } = useServices();
   const isStaff = recordType === 'staff';
-  const write = useStaffWrite<void, unknown>(
-    (_, signal) =>
+  const write = useStaffDelete(
+    signal =>
       api.DELETE(DELETE_PATHS[recordType], {
         params: { path: { id } },
         signal,
       }),
-    {
-      onSuccess() {
-        showToast(t(isStaff ? 'admin.staff.revoked' : 'staff.deleted'));
-        onRemoved();
-      },
+    () => {
+      showToast(t(isStaff ? 'admin.staff.revoked' : 'staff.deleted'));
+      onRemoved();
     },
   );
   return (

@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { createUuid } from '../../api/createUuid';
 import type { StaffUser } from '../../api/types';
 import { SaveBar } from '../../components/staff/SaveBar';
+import { SessionSheet } from '../../components/staff/SessionSheet';
 import { FormTextField, showToast } from '../../components/ui';
 import { isolateLeftToRight } from '../../i18n/localizedText';
 import { useServices } from '../../platform/services';
 import { showFieldErrors } from '../../staff/showFieldErrors';
-import { useBaseVersion } from '../../staff/useBaseVersion';
+import { useConflictResolution } from '../../staff/useConflictResolution';
 import { useStaffWrite } from '../../staff/useStaffWrite';
 import { AssignmentFields, type StaffValues } from './AssignmentFields';
-import { FormSheet } from './FormSheet';
 import { RemoveRecordButton } from './RemoveRecordButton';
 
 interface StaffSheetProps {
@@ -41,7 +41,6 @@ function getMode(
 export function StaffSheet({ member, onClose }: StaffSheetProps): ReactNode {
   const { t } = useTranslation();
   const { api } = useServices();
-  const [id] = useState(() => member?.id ?? createUuid());
   // Fixed at opening, so that saving never reinstates a member whom another admin has just revoked.
   const [mode] = useState(getMode(member));
   const form = useForm({ defaultValues: toValues(member) });
@@ -51,14 +50,15 @@ export function StaffSheet({ member, onClose }: StaffSheetProps): ReactNode {
       { email, version, ...assignment }: StaffValues & { version?: number },
       signal,
     ) =>
-      version === undefined
-        ? api.POST('/admin/staff', {
-            body: { ...assignment, id, email: email.trim() },
+      member && version !== undefined
+        ? api.PUT('/admin/staff/{id}', {
+            params: { path: { id: member.id } },
+            body: { ...assignment, version },
             signal,
           })
-        : api.PUT('/admin/staff/{id}', {
-            params: { path: { id } },
-            body: { ...assignment, version },
+        : api.POST('/admin/staff', {
+            // The server recognizes a retry by its address, and refuses a known id with another one.
+            body: { ...assignment, id: createUuid(), email: email.trim() },
             signal,
           }),
     {
@@ -72,10 +72,12 @@ export function StaffSheet({ member, onClose }: StaffSheetProps): ReactNode {
       },
     },
   );
-  const version = useBaseVersion(
-    mode === 'edit' ? member?.version : undefined,
-    write.error,
-  );
+  const { version, loadLatest } = useConflictResolution({
+    form,
+    write,
+    latestVersion: mode === 'edit' ? member?.version : undefined,
+    latestValues: toValues(member),
+  });
   const saveMember = form.handleSubmit(values =>
     write.mutate(
       { ...values, version },
@@ -83,13 +85,8 @@ export function StaffSheet({ member, onClose }: StaffSheetProps): ReactNode {
     ),
   );
 
-  function loadLatest(): void {
-    form.reset(toValues(member));
-    write.reset();
-  }
-
   return (
-    <FormSheet
+    <SessionSheet
       title={
         member ? isolateLeftToRight(member.email) : t('admin.staff.invite')
       }
@@ -130,11 +127,11 @@ export function StaffSheet({ member, onClose }: StaffSheetProps): ReactNode {
       {member && mode === 'edit' && (
         <RemoveRecordButton
           recordType="staff"
-          id={id}
+          id={member.id}
           name={member.email}
           onRemoved={onClose}
         />
       )}
-    </FormSheet>
+    </SessionSheet>
   );
 }

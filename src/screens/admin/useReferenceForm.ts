@@ -10,7 +10,7 @@ import type { ApiReply } from '../../api/callApi';
 import { createUuid } from '../../api/createUuid';
 import { showToast } from '../../components/ui';
 import { showFieldErrors } from '../../staff/showFieldErrors';
-import { useBaseVersion } from '../../staff/useBaseVersion';
+import { useConflictResolution } from '../../staff/useConflictResolution';
 import { useStaffWrite, type WriteState } from '../../staff/useStaffWrite';
 
 interface ReferenceFormOptions<Values> {
@@ -58,7 +58,12 @@ export function useReferenceForm<Values extends FieldValues>({
       },
     },
   );
-  const version = useBaseVersion(record?.version, write.error);
+  const { version, loadLatest } = useConflictResolution({
+    form,
+    write,
+    latestVersion: record?.version,
+    latestValues: values,
+  });
 
   return {
     form,
@@ -70,10 +75,7 @@ export function useReferenceForm<Values extends FieldValues>({
           { onError: error => showFieldErrors(form, error, t) },
         ),
       ),
-      onLoadLatest() {
-        form.reset(values);
-        write.reset();
-      },
+      onLoadLatest: loadLatest,
     },
   };
 }

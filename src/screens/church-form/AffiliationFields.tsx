@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../components/staff/ChoiceField';
 import { GroupingField } from '../../components/staff/GroupingField';
 import { Stack } from '../../components/ui';
-import { listDistinctFacets } from '../../staff/churchFacets';
+import { useDenominations } from '../../staff/useDenominations';
 import { useGroupings } from '../../staff/useGroupings';
 import type { ChurchFieldsProps } from './churchValues';
 
@@ -12,6 +12,7 @@ import type { ChurchFieldsProps } from './churchValues';
 export function AffiliationFields({ form }: ChurchFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { inScope, byId } = useGroupings();
+  const denominations = useDenominations();
   const { field, fieldState } = useController({
     control: form.control,
     name: 'groupingId',
@@ -41,18 +42,16 @@ export function AffiliationFields({ form }: ChurchFieldsProps): ReactNode {
     <Stack gap="md">
       <ChoiceField
         label={t('staff.denomination')}
-        options={listDistinctFacets(
-          inScope.map(option => ({
-            value: option.denomination.id,
-            label: option.denominationName,
-          })),
-        )}
+        options={denominations
+          .filter(({ id }) => listGroupings(id).length > 0)
+          .map(({ id, name }) => ({ value: id, label: name }))}
         value={denominationId}
         onChange={chooseDenomination}
       />
       <GroupingField
         options={listGroupings(denominationId)}
         value={field.value || null}
+        hint={t('staff.form.groupingHint')}
         error={fieldState.error?.message}
         onChange={field.onChange}
       />

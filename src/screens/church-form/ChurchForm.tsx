@@ -5,7 +5,6 @@ import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { createUuid } from '../../api/createUuid';
 import type { StaffChurch } from '../../api/types';
 import { getName } from '../../catalogue/names';
 import { SaveBar } from '../../components/staff/SaveBar';
@@ -19,24 +18,18 @@ import {
   SwitchRow,
 } from '../../components/ui';
 import { useLanguage } from '../../i18n/useLanguage';
-import { useServices } from '../../platform/services';
 import { showFieldErrors } from '../../staff/showFieldErrors';
-import { useBaseVersion } from '../../staff/useBaseVersion';
-import { useChurchWrite } from '../../staff/useChurchWrite';
 import { useGroupings } from '../../staff/useGroupings';
 import { SPACING } from '../../theme/tokens';
 import { AddressFields } from './AddressFields';
 import { AffiliationFields } from './AffiliationFields';
-import {
-  toChurchFields,
-  toChurchValues,
-  type ChurchFields,
-} from './churchValues';
+import { toChurchValues } from './churchValues';
 import { ContactFields } from './ContactFields';
 import { DeleteChurchButton } from './DeleteChurchButton';
 import { DuplicateWarning } from './DuplicateWarning';
 import { NameFields } from './NameFields';
 import { PositionFields } from './PositionFields';
+import { useChurchSave } from './useChurchSave';
 import { useErrorScroll } from './useErrorScroll';
 
 /** Without `church`, the form creates one and goes on to its schedule. */
@@ -44,10 +37,7 @@ export function ChurchForm({ church }: { church?: StaffChurch }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
-  const { api } = useServices();
   const { inScope } = useGroupings();
-  // One id for all attempts, so that a retry after a timeout creates no duplicate.
-  const [id] = useState(() => church?.id ?? createUuid());
   const [isFinished, setIsFinished] = useState(false);
   const onlyGroupingId =
     inScope.length === 1 ? inScope[0].grouping.id : undefined;
@@ -56,18 +46,7 @@ export function ChurchForm({ church }: { church?: StaffChurch }): ReactNode {
   });
   const { scrollRef, contentRef, registerSection, scrollToError } =
     useErrorScroll();
-
-  const write = useChurchWrite(
-    ({ version, ...fields }: ChurchFields & { version?: number }, signal) =>
-      version === undefined
-        ? api.POST('/churches', { body: { ...fields, id }, signal })
-        : api.PUT('/churches/{id}', {
-            params: { path: { id } },
-            body: { ...fields, version },
-            signal,
-          }),
-  );
-  const version = useBaseVersion(church?.version, write.error);
+  const { id, write, loadLatest } = useChurchSave(form, church);
 
   function finish(message: string): void {
     showToast(message);
@@ -76,24 +55,16 @@ export function ChurchForm({ church }: { church?: StaffChurch }): ReactNode {
 
   const saveChurch = form.handleSubmit(
     values =>
-      write.mutate(
-        { ...toChurchFields(values), version },
-        {
-          onSuccess: () =>
-            finish(t(church ? 'staff.saved' : 'staff.form.created')),
-          onError(error) {
-            showFieldErrors(form, error, t);
-            scrollToError(error.body?.fields ?? {});
-          },
+      write.mutate(values, {
+        onSuccess: () =>
+          finish(t(church ? 'staff.saved' : 'staff.form.created')),
+        onError(error) {
+          showFieldErrors(form, error, t);
+          scrollToError(error.body?.fields ?? {});
         },
-      ),
+      }),
     scrollToError,
   );
-
-  function loadLatest(): void {
-    form.reset(toChurchValues(church ?? {}));
-    write.reset();
-  }
 
   function leaveForm(): void {
     navigation.dispatch(

@@ -53,16 +53,23 @@ function CoordinateField({
     rules: { validate: validateCoordinate },
   });
 
-  function changeText(text: string): void {
+  function splitPair(text: string): void {
     const pair = toWesternDigits(text).match(PAIR_PATTERN);
     if (pair) {
       const options = { shouldDirty: true, shouldValidate: true };
       form.setValue('lat', pair[1], options);
       form.setValue('lon', pair[2], options);
-    } else {
-      field.onChange(text);
     }
+  }
+
+  function changeText(text: string): void {
+    const isKeystroke = text.slice(0, -1) === field.value;
+    field.onChange(text);
     form.setValue('positionAccuracy', 'exact', { shouldDirty: true });
+    // A pair that is being typed matches before its last digit, so it is split on blur.
+    if (!isKeystroke) {
+      splitPair(text);
+    }
   }
 
   return (
@@ -72,7 +79,10 @@ function CoordinateField({
       error={fieldState.error?.message}
       value={field.value}
       onChangeText={changeText}
-      onBlur={onBlur}
+      onBlur={() => {
+        splitPair(field.value);
+        onBlur();
+      }}
       textDirection="ltr"
       inputMode="decimal"
       enterKeyHint="next"

@@ -5,7 +5,7 @@ import { getName } from '../../catalogue/names';
 import { DestructiveButton } from '../../components/staff/DestructiveButton';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useServices } from '../../platform/services';
-import { useStaffWrite } from '../../staff/useStaffWrite';
+import { useStaffDelete } from '../../staff/useStaffDelete';
 
 interface DeleteChurchButtonProps {
   church: StaffChurch;
@@ -19,13 +19,14 @@ export function DeleteChurchButton({
   const { t } = useTranslation();
   const language = useLanguage();
   const { api } = useServices();
-  const write = useStaffWrite(
-    ({ id, version }: StaffChurch, signal) =>
+  const { id, version } = church;
+  const write = useStaffDelete(
+    signal =>
       api.DELETE('/churches/{id}', {
         params: { path: { id }, query: { version } },
         signal,
       }),
-    { onSuccess: onDeleted },
+    onDeleted,
   );
   return (
     <DestructiveButton
@@ -34,7 +35,7 @@ export function DeleteChurchButton({
       message={t('staff.form.deleteMessage')}
       confirmLabel={t('common.delete')}
       write={write}
-      onConfirm={() => write.mutate(church)}
+      onConfirm={() => write.mutate()}
     />
   );
 }

@@ -1,26 +1,30 @@
 import {
   findNearestTown,
   type Coordinates,
-  type Place,
   type PositionAccuracy,
 } from '@naqous/domain';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode, type Ref } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, Group, Row, Text } from '../../components/ui';
+import { Banner, Group, Row } from '../../components/ui';
 import { useServices } from '../../platform/services';
 import { createStyles } from '../../theme/createStyles';
 import { STAFF_SIZES } from '../../theme/staffSizes';
 import { RADIUS } from '../../theme/tokens';
-import { parsePosition, type ChurchFieldsProps } from './churchValues';
+import {
+  parsePosition,
+  POSITION_FIELDS,
+  type ChurchFieldsProps,
+} from './churchValues';
 import { CoordinateFields } from './CoordinateFields';
 import { FormSection } from './FormSection';
 import { PlaceSearchSheet } from './PlaceSearchSheet';
+import { PositionNotice } from './PositionNotice';
 import { useDevicePosition } from './useDevicePosition';
+import { useTownSuggestion } from './useTownSuggestion';
 
 /** About 0.1 m. */
 const COORDINATE_DECIMAL_COUNT = 6;
@@ -38,26 +42,14 @@ export function PositionFields({
   const { MapView, places } = useServices();
   const [lat, lon, accuracy] = useWatch({
     control: form.control,
-    name: ['lat', 'lon', 'positionAccuracy'],
+    name: POSITION_FIELDS,
   });
   const position = parsePosition(lat, lon);
   const isApproximate = accuracy === 'approximate';
   // Apart from `position`, so that a tap moves the pin and not the camera.
   const [focus, setFocus] = useState(position);
   const [isSearching, setIsSearching] = useState(false);
-  const [suggestedTown, setSuggestedTown] = useState('');
-
-  /** Fills the town unless the editor or the stored record has named one. */
-  function suggestTown(town: Pick<Place, 'name' | 'nameAr'> | null): void {
-    const { town: currentTown, townAr } = form.getValues();
-    const isReplaceable =
-      currentTown === '' ? townAr === '' : currentTown === suggestedTown;
-    if (town && isReplaceable) {
-      setSuggestedTown(town.name);
-      form.setValue('town', town.name, { shouldDirty: true });
-      form.setValue('townAr', town.nameAr, { shouldDirty: true });
-    }
-  }
+  const suggestTown = useTownSuggestion(form);
 
   function setPosition(
     next: Coordinates,
@@ -76,9 +68,10 @@ export function PositionFields({
   });
 
   function showTypedPosition(): void {
-    if (position) {
-      setFocus(position);
-      suggestTown(findNearestTown(places, position));
+    const typedPosition = parsePosition(...form.getValues(['lat', 'lon']));
+    if (typedPosition) {
+      setFocus(typedPosition);
+      suggestTown(findNearestTown(places, typedPosition));
     }
   }
 
@@ -102,17 +95,7 @@ export function PositionFields({
         onPinPress={() => position && setPosition(position, 'exact')}
         style={styles.map}
       />
-      {isApproximate ? (
-        <Banner
-          icon={MapPinned}
-          title={t('staff.flags.approximate')}
-          message={t('staff.position.approximate')}
-        />
-      ) : (
-        <Text variant="caption" color="textSecondary">
-          {t('staff.position.hint')}
-        </Text>
-      )}
+      <PositionNotice form={form} onRestored={setFocus} />
       <Group>
         <Row
           icon={Search}

@@ -25,11 +25,13 @@ export interface ChurchValues {
   published: boolean;
 }
 
+export const POSITION_FIELDS = ['lat', 'lon', 'positionAccuracy'] as const;
+
 export interface ChurchFieldsProps {
   form: UseFormReturn<ChurchValues>;
 }
 
-export type ChurchFields = Omit<Schemas['ChurchCreate'], 'id'>;
+type ChurchFields = Omit<Schemas['ChurchCreate'], 'id'>;
 
 export function toChurchValues(church: Partial<StaffChurch>): ChurchValues {
   return {

@@ -7,10 +7,33 @@ import { StyleSheet, View } from 'react-native';
 import type { StaffChurchSummary } from '../../api/types';
 import { getName, getTownName } from '../../catalogue/names';
 import { ChurchBadges } from '../../components/staff/ChurchBadges';
-import { Icon, IconButton, Row } from '../../components/ui';
+import {
+  Icon,
+  Row,
+  Text,
+  Touchable,
+  type IconGlyph,
+} from '../../components/ui';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useTheme } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
+
+function ActionCue({
+  icon,
+  label,
+}: {
+  icon: IconGlyph;
+  label: string;
+}): ReactNode {
+  return (
+    <View aria-hidden style={styles.cue}>
+      <Icon glyph={icon} color="accent" />
+      <Text variant="micro" weight="medium" color="accent">
+        {label}
+      </Text>
+    </View>
+  );
+}
 
 /** The row opens the times, which change most often; the pencil opens the details. */
 function ChurchActionsRow({
@@ -31,19 +54,25 @@ function ChurchActionsRow({
           title={name}
           subtitle={getTownName(church, language)}
           trailing={
-            !isLargeText && <Icon glyph={CalendarDays} color="accent" />
+            !isLargeText && (
+              <ActionCue
+                icon={CalendarDays}
+                label={t('staff.dashboard.times')}
+              />
+            )
           }
           onPress={() => navigation.navigate('ScheduleEditor', params)}
         >
           <ChurchBadges church={church} />
         </Row>
       </View>
-      <IconButton
-        glyph={Pencil}
-        color="textSecondary"
-        label={t('staff.dashboard.editChurch', { name })}
+      <Touchable
+        aria-label={t('staff.dashboard.editChurch', { name })}
         onPress={() => navigation.navigate('ChurchForm', params)}
-      />
+        style={styles.details}
+      >
+        <ActionCue icon={Pencil} label={t('staff.dashboard.details')} />
+      </Touchable>
     </View>
   );
 }
@@ -51,6 +80,8 @@ function ChurchActionsRow({
 export const DashboardChurchRow = memo(ChurchActionsRow);
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingEnd: SPACING.sm },
+  row: { flexDirection: 'row' },
   main: { flex: 1 },
+  details: { justifyContent: 'center', paddingEnd: SPACING.md },
+  cue: { alignItems: 'center', gap: SPACING.xxs },
 });

@@ -23,6 +23,9 @@ export function DashboardScreen({
   const filter = useChurchFilter(churches);
   const canAddChurch = useGroupings().inScope.length > 0;
   const hasChurches = churches.length > 0;
+  // Above the keyboard of a small phone, the button would cover the results.
+  const hasSearchResults =
+    filter.criteria.query !== '' && filter.churches.length > 0;
 
   return (
     <Screen
@@ -35,7 +38,8 @@ export function DashboardScreen({
       isScrollable={false}
       toolbar={hasChurches && <ChurchFilterBar filter={filter} />}
       footer={
-        query.data && (
+        query.data &&
+        !hasSearchResults && (
           <>
             <WriteNotice />
             {canAddChurch && (

@@ -5,12 +5,13 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { StaffChurchSummary } from '../../api/types';
 import { Columns } from '../../components/staff/Columns';
 import {
   Badge,
+  ChipRow,
   Icon,
-  Stack,
   Text,
   Touchable,
   type IconGlyph,
@@ -18,7 +19,8 @@ import {
 import { useStaffUser } from '../../staff/staffUserContext';
 import { createStyles } from '../../theme/createStyles';
 import { STAFF_SIZES } from '../../theme/staffSizes';
-import { RADIUS, SIZE, SPACING } from '../../theme/tokens';
+import { useTheme } from '../../theme/theme';
+import { RADIUS, SPACING } from '../../theme/tokens';
 
 export function DashboardTools({
   churches,
@@ -33,7 +35,7 @@ export function DashboardTools({
     0,
   );
   return (
-    <Columns minWidth={STAFF_SIZES.minTileWidth}>
+    <TileRow>
       <ToolTile
         icon={Inbox}
         label={t('staff.inbox.title')}
@@ -59,7 +61,16 @@ export function DashboardTools({
           onPress={() => navigation.navigate('Admin')}
         />
       )}
-    </Columns>
+    </TileRow>
+  );
+}
+
+/** With large text the tiles scroll sideways, so that the churches stay on the first screen. */
+function TileRow({ children }: { children: ReactNode }): ReactNode {
+  return useTheme().isLargeText ? (
+    <ChipRow isScrollable>{children}</ChipRow>
+  ) : (
+    <Columns minWidth={STAFF_SIZES.minTileWidth}>{children}</Columns>
   );
 }
 
@@ -88,27 +99,36 @@ function ToolTile({
       onPress={onPress}
       style={styles.tile}
     >
-      <Stack isInline gap="xs">
+      <View>
         <Icon glyph={icon} color="accent" />
-        {openCount > 0 && <Badge tone="danger" label={String(openCount)} />}
-      </Stack>
-      <Text variant="caption" weight="medium" isCentered>
+        {openCount > 0 && (
+          <View style={styles.badge}>
+            <Badge tone="danger" label={String(openCount)} />
+          </View>
+        )}
+      </View>
+      <Text variant="caption" weight="medium" color="accent" isCentered>
         {label}
       </Text>
     </Touchable>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isLargeText }) => ({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.xxs,
+    paddingHorizontal: isLargeText ? SPACING.xl : SPACING.xs,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.control,
-    borderWidth: SIZE.border,
-    borderColor: colors.divider,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.accentBackground,
+  },
+  // Out of the flow, so that the labels of all tiles line up.
+  badge: {
+    position: 'absolute',
+    start: '100%',
+    top: -SPACING.sm,
+    flexDirection: 'row',
   },
 }));

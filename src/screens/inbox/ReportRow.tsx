@@ -8,17 +8,13 @@ import { Columns } from '../../components/staff/Columns';
 import { WriteNotice } from '../../components/staff/WriteNotice';
 import { Badge, Button, showToast, Stack, Text } from '../../components/ui';
 import { useIsOnline } from '../../connectivity/connectivityStore';
+import { isolateForeignText } from '../../i18n/isolateForeignText';
 import { joinDetails } from '../../i18n/localizedText';
 import { useServices } from '../../platform/services';
 import { useScheduleText } from '../../schedule/useScheduleText';
 import { useStaffWrite } from '../../staff/useStaffWrite';
 import { GUTTER } from '../../theme/tokens';
 import { useNow } from '../../time/nowStore';
-
-/** A visitor may write in either language, so the text takes the direction of its first letter. */
-function isolateOwnDirection(text: string): string {
-  return `\u2068${text}\u2069`;
-}
 
 export function ReportRow({
   report,
@@ -60,7 +56,9 @@ export function ReportRow({
             getTownName(church, text.language),
           ])}
         </Text>
-        <Text selectable>{isolateOwnDirection(report.message)}</Text>
+        <Text selectable>
+          {isolateForeignText(report.message, text.language)}
+        </Text>
       </View>
       {resolvedAt ? (
         <Text variant="caption" color="textSecondary">

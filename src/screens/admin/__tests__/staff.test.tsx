@@ -82,6 +82,43 @@ test('an invitation carries the address and groupings', async () => {
   });
 });
 
+test('an address corrected after a lost reply is invited under a new id', async () => {
+  const app = await openStaff();
+  app.fakeServer.routes['POST /admin/staff'] = { status: 504 };
+  await startInvitation();
+  await toggleGrouping('Diocese of Saida');
+  await pressControl('Send invitation');
+  await screen.findByText(/could not be reached/);
+
+  await fillField('E-mail address', 'noura@naqous.test');
+  await pressControl('Send invitation');
+
+  const first = await waitForRequest(app, 'POST /admin/staff');
+  const second = await waitForRequest(app, 'POST /admin/staff', 1);
+  expect(second.body).not.toMatchObject({
+    id: (first.body as { id: string }).id,
+  });
+});
+
+test('saving again after a conflict keeps the role that another admin set', async () => {
+  const app = await openStaff();
+  const { routes } = app.fakeServer;
+  await pressControl(/elie@/);
+  await toggleGrouping('Diocese of Sarba');
+  routes['PUT /admin/staff/{id}'] = createErrorReply(409, 'version_conflict');
+  routes['GET /admin/staff'] = {
+    body: [buildStaffUser({ id: 'elie', role: 'admin', version: 2 })],
+  };
+  await pressControl('Save');
+  await screen.findByText(/Someone else changed this record/);
+
+  await pressControl('Save');
+
+  expect(
+    (await waitForRequest(app, 'PUT /admin/staff/elie', 1)).body,
+  ).toMatchObject({ role: 'admin', version: 2 });
+});
+
 test('an editor needs a grouping', async () => {
   await openStaff();
   await startInvitation();

@@ -9,27 +9,12 @@ import {
   waitForRequest,
 } from '../../../../test/staffScreens';
 import {
-  CREATE_ROUTE,
+  DELETE_ROUTE,
   openNewChurch,
   openSaintGeorge,
   typePosition,
   UPDATE_ROUTE,
 } from './churchFormSteps';
-
-const DELETE_ROUTE = `DELETE /churches/${SAINT_GEORGE.id}`;
-
-async function saveIntoConflict() {
-  const app = await openSaintGeorge({
-    [UPDATE_ROUTE]: createErrorReply(409, 'version_conflict'),
-  });
-  app.fakeServer.routes['GET /staff/churches/{id}'] = {
-    body: { ...SAINT_GEORGE, nameEn: 'Their name', version: 2 },
-  };
-  await fillField('Name in English', 'My name');
-  await pressControl('Save');
-  await screen.findByText(/Someone else changed this record/);
-  return app;
-}
 
 test('a new church goes on to its schedule', async () => {
   await openNewChurch();
@@ -85,20 +70,6 @@ test('a double tap on Save sends one request', async () => {
   expect(listRequests(app, UPDATE_ROUTE)).toHaveLength(1);
 });
 
-test('a retry after a lost reply repeats the id', async () => {
-  const app = await openNewChurch({
-    routes: { [CREATE_ROUTE]: { status: 504 } },
-  });
-  await typePosition('33.98', '35.62');
-  await pressControl('Save');
-  await screen.findByText(/could not be reached/);
-
-  await pressControl('Save');
-
-  const retry = await waitForRequest(app, CREATE_ROUTE, 1);
-  expect(retry.body).toEqual(listRequests(app, CREATE_ROUTE)[0].body);
-});
-
 test("a saved change shows on the editor's own Home", async () => {
   const app = await openSaintGeorge();
   app.fakeServer.catalogue.putChurch({
@@ -152,40 +123,6 @@ test('a website with another scheme is refused', async () => {
   expect(
     await screen.findByText(/starts with http or https/),
   ).toBeOnTheScreen();
-});
-
-test('saving again after a conflict sends the input with the newer version', async () => {
-  const app = await saveIntoConflict();
-
-  await pressControl('Save');
-
-  expect((await waitForRequest(app, UPDATE_ROUTE, 1)).body).toMatchObject({
-    nameEn: 'My name',
-    version: 2,
-  });
-});
-
-test('the newer record can be loaded after a conflict', async () => {
-  await saveIntoConflict();
-
-  await pressControl('Load theirs');
-
-  expect(await screen.findByDisplayValue('Their name')).toBeOnTheScreen();
-});
-
-test('a background refetch does not advance the version', async () => {
-  const app = await openSaintGeorge();
-  app.fakeServer.routes['GET /staff/churches/{id}'] = {
-    body: { ...SAINT_GEORGE, nameEn: 'Their name', version: 2 },
-  };
-  await app.advanceMinutes(1);
-  await screen.findByText('Their name');
-
-  await pressControl('Save');
-
-  expect((await waitForRequest(app, UPDATE_ROUTE)).body).toMatchObject({
-    version: 1,
-  });
 });
 
 test('Save is disabled offline', async () => {

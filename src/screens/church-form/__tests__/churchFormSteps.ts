@@ -6,6 +6,7 @@ import { fillField, renderStaffScreen } from '../../../../test/staffScreens';
 
 export const CREATE_ROUTE = 'POST /churches';
 export const UPDATE_ROUTE = `PUT /churches/${SAINT_GEORGE.id}`;
+export const DELETE_ROUTE = `DELETE /churches/${SAINT_GEORGE.id}`;
 
 /** Opens a new church as the editor of one grouping, and types its name. */
 export async function openNewChurch({

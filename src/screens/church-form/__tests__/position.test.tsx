@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { SAINT_GEORGE } from '../../../../dev/fake-server/staffFixtures';
 import {
   fillField,
@@ -59,6 +59,41 @@ test('a pasted pair fills both coordinates', async () => {
 
   expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('33.98');
   expect(screen.getByLabelText('Longitude')).toHaveDisplayValue('35.62');
+});
+
+test('a pair typed key by key is split when the field is left', async () => {
+  await openNewChurch();
+  for (const character of '33.98, 35.62') {
+    const { value } = screen.getByLabelText('Latitude').props;
+    await fillField('Latitude', value + character);
+  }
+
+  fireEvent(screen.getByLabelText('Latitude'), 'blur');
+
+  expect(await screen.findByDisplayValue('33.98')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Longitude')).toHaveDisplayValue('35.62');
+});
+
+test('moving the pin keeps a corrected Arabic town', async () => {
+  await openNewChurch();
+  await chooseZahle();
+  await fillField('Town in Arabic', 'زحلة المعلّقة');
+
+  await pressControl('Use my position');
+
+  expect(screen.getByLabelText('Town in Arabic')).toHaveDisplayValue(
+    'زحلة المعلّقة',
+  );
+});
+
+test('a moved pin can be put back', async () => {
+  await openSaintGeorge();
+  await chooseZahle();
+
+  await pressControl('Undo');
+
+  expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('33.9812345');
+  expect(screen.queryByText('Approximate position')).toBeNull();
 });
 
 test('an address search gives an approximate position and its town', async () => {

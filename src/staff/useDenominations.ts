@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import type { Denomination } from '../../api/types';
-import { useCatalogueStore } from '../../catalogue/catalogueStore';
-import { getName } from '../../catalogue/names';
-import { useLanguage } from '../../i18n/useLanguage';
+import type { Denomination } from '../api/types';
+import { useCatalogueStore } from '../catalogue/catalogueStore';
+import { getName } from '../catalogue/names';
+import { useLanguage } from '../i18n/useLanguage';
 
 /** Every denomination with its localized name, sorted by that name. */
 export function useDenominations(): (Denomination & { name: string })[] {
