@@ -3,7 +3,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import { createTransport, type Transporter } from 'nodemailer';
 import { AuthSettings } from '../settings/auth-settings.js';
-import { type MailContent, renderHtml, renderText } from './templates.js';
+import { renderHtml, renderText } from './render-mail.js';
+import type { MailContent } from './templates.js';
 
 const SMTP_TIMEOUT_MS = 10_000;
 
@@ -66,6 +67,8 @@ export class MailService implements OnApplicationShutdown {
         from: this.settings.mailFrom,
         to: { name: '', address },
         subject: content.subject,
+        // RFC 3834: asks out-of-office responders not to reply.
+        headers: { 'Auto-Submitted': 'auto-generated' },
         text: renderText(content),
         html: renderHtml(content),
       });

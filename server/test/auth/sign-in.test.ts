@@ -53,9 +53,7 @@ describe('the code', () => {
 
     const { text } = await server.mailbox.takeMail(email);
 
-    expect(text).toMatch(
-      /sign-in code is (\d{6})[^]*رمز الدخول إلى ناقوس هو \1/,
-    );
+    expect(text).toMatch(/sign-in code: (\d{6})[^]*رمز الدخول إلى ناقوس: \1/);
   });
 
   it('is sent for an address typed in capitals with spaces around it', async () => {
