@@ -7,7 +7,7 @@ import type {
 export const POSITIONS = {
   /** The city's published coordinates, which lie in its Kaslik quarter. */
   jounieh: { lat: 33.9808, lon: 35.6178 },
-  jouniehCentre: { lat: 33.9835, lon: 35.64 },
+  jouniehCentre: { lat: 33.9826, lon: 35.6384 },
   beirut: { lat: 33.8938, lon: 35.5018 },
   antelias: { lat: 33.9166, lon: 35.5905 },
   zahle: { lat: 33.8463, lon: 35.902 },

@@ -66,6 +66,7 @@ export function Input({
         boxStyles.box,
         isFocused && boxStyles.focused,
         isInvalid && boxStyles.invalid,
+        isInvalid && isFocused && boxStyles.invalidFocused,
       ]}
     >
       {leading && <View style={boxStyles.leading}>{leading}</View>}

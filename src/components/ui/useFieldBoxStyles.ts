@@ -17,5 +17,6 @@ export const useFieldBoxStyles = createStyles(({ colors }) => ({
     boxShadow: `0 0 0 ${SIZE.border}px ${colors.accent}`,
   },
   invalid: { borderColor: colors.danger },
+  invalidFocused: { boxShadow: `0 0 0 ${SIZE.border}px ${colors.danger}` },
   leading: { paddingStart: SPACING.md },
 }));

@@ -46,24 +46,32 @@ function ClosureForm({
   const { control } = form;
   const startDate = useWatch({ control, name: 'startDate' });
 
-  const editor = useRecordEditor<ClosureFields>(closure, {
-    create: (id, fields, signal) =>
-      api.POST('/closures', {
-        body: { ...fields, id, churchId: church.id },
-        signal,
-      }),
-    update: (id, version, fields, signal) =>
-      api.PUT('/closures/{id}', {
-        params: { path: { id } },
-        body: { ...fields, version },
-        signal,
-      }),
-    remove: (id, version, signal) =>
-      api.DELETE('/closures/{id}', {
-        params: { path: { id }, query: { version } },
-        signal,
-      }),
-  });
+  const editor = useRecordEditor<ClosureFields, ClosureValues>(
+    {
+      record: closure,
+      form,
+      storedValues,
+      linkedFields: ['startDate', 'endDate'],
+    },
+    {
+      create: (id, fields, signal) =>
+        api.POST('/closures', {
+          body: { ...fields, id, churchId: church.id },
+          signal,
+        }),
+      update: (id, version, fields, signal) =>
+        api.PUT('/closures/{id}', {
+          params: { path: { id } },
+          body: { ...fields, version },
+          signal,
+        }),
+      remove: (id, version, signal) =>
+        api.DELETE('/closures/{id}', {
+          params: { path: { id }, query: { version } },
+          signal,
+        }),
+    },
+  );
 
   return (
     <RecordForm
@@ -72,7 +80,6 @@ function ClosureForm({
       form={form}
       editor={editor}
       toFields={toClosureFields}
-      latestValues={storedValues}
     >
       <Stack>
         <Banner tone="accent" message={t('scheduleEditor.closure.hint')} />

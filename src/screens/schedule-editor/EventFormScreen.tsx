@@ -67,24 +67,27 @@ function EventForm({
   const { control } = form;
   const [date, startTime] = useWatch({ control, name: ['date', 'startTime'] });
 
-  const editor = useRecordEditor<EventFields>(event, {
-    create: (id, fields, signal) =>
-      api.POST('/events', {
-        body: { ...fields, id, churchId: church.id },
-        signal,
-      }),
-    update: (id, version, fields, signal) =>
-      api.PUT('/events/{id}', {
-        params: { path: { id } },
-        body: { ...fields, version },
-        signal,
-      }),
-    remove: (id, version, signal) =>
-      api.DELETE('/events/{id}', {
-        params: { path: { id }, query: { version } },
-        signal,
-      }),
-  });
+  const editor = useRecordEditor<EventFields, EventValues>(
+    { record: event, form, storedValues },
+    {
+      create: (id, fields, signal) =>
+        api.POST('/events', {
+          body: { ...fields, id, churchId: church.id },
+          signal,
+        }),
+      update: (id, version, fields, signal) =>
+        api.PUT('/events/{id}', {
+          params: { path: { id } },
+          body: { ...fields, version },
+          signal,
+        }),
+      remove: (id, version, signal) =>
+        api.DELETE('/events/{id}', {
+          params: { path: { id }, query: { version } },
+          signal,
+        }),
+    },
+  );
 
   return (
     <RecordForm
@@ -93,7 +96,6 @@ function EventForm({
       form={form}
       editor={editor}
       toFields={toEventFields}
-      latestValues={storedValues}
     >
       <Stack>
         <EventTypeField />

@@ -19,8 +19,6 @@ interface RecordFormProps<Values extends FieldValues, Fields> {
   form: UseFormReturn<Values>;
   editor: RecordEditor<Fields>;
   toFields(values: Values): Fields;
-  /** The stored record's values, which the editor can load after a conflict. */
-  latestValues: Values;
   children: ReactNode;
 }
 
@@ -31,7 +29,6 @@ export function RecordForm<Values extends FieldValues, Fields>({
   form,
   editor,
   toFields,
-  latestValues,
   children,
 }: RecordFormProps<Values, Fields>): ReactNode {
   const { t } = useTranslation();
@@ -58,10 +55,7 @@ export function RecordForm<Values extends FieldValues, Fields>({
         write={saveWrite}
         isDisabled={isFinished}
         onSave={form.handleSubmit(values => editor.save(toFields(values)))}
-        onLoadLatest={() => {
-          form.reset(latestValues);
-          saveWrite.reset();
-        }}
+        onLoadLatest={editor.loadLatest}
       />
     </>
   );

@@ -1,12 +1,13 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ApiError } from '../../../api/ApiError';
 import { createUuid } from '../../../api/createUuid';
 import type { StaffChurch } from '../../../api/types';
 import { showToast } from '../../../components/ui';
-import { useBaseVersion } from '../../../staff/useBaseVersion';
 import { useChurchWrite } from '../../../staff/useChurchWrite';
+import { useConflictResolution } from '../../../staff/useConflictResolution';
 
 type Reply = Promise<{
   data?: StaffChurch;
@@ -25,6 +26,15 @@ interface RecordRequests<Fields> {
   remove(id: string, version: number, signal: AbortSignal): Reply;
 }
 
+interface EditedRecord<Values extends FieldValues> {
+  /** Undefined for a new record. */
+  record: { id: string; version: number } | undefined;
+  form: UseFormReturn<Values>;
+  storedValues: Values;
+  /** Fields that form one value, and are kept or replaced together after a conflict. */
+  linkedFields?: readonly (keyof Values)[];
+}
+
 export interface RecordEditor<Fields> {
   isNew: boolean;
   /** The record has been saved or deleted. */
@@ -33,14 +43,16 @@ export interface RecordEditor<Fields> {
   deleteWrite: UseMutationResult<StaffChurch, ApiError, void>;
   save(fields: Fields): void;
   remove(): void;
+  /** Replaces the input with the stored record, after a conflict. */
+  loadLatest(): void;
 }
 
 /**
- * The writes of one rule, event or closure; `record` is undefined for a new
- * one. A new record keeps its id across retries, so it is created once.
+ * The writes of one rule, event or closure. A new record keeps its id across
+ * retries, so it is created once.
  */
-export function useRecordEditor<Fields>(
-  record: { id: string; version: number } | undefined,
+export function useRecordEditor<Fields, Values extends FieldValues>(
+  { record, form, storedValues, linkedFields }: EditedRecord<Values>,
   requests: RecordRequests<Fields>,
 ): RecordEditor<Fields> {
   const { t } = useTranslation();
@@ -48,15 +60,19 @@ export function useRecordEditor<Fields>(
   const [id] = useState(() => record?.id ?? createUuid());
   const [isFinished, setIsFinished] = useState(false);
 
-  const saveWrite = useChurchWrite<Fields>((fields, signal) =>
-    opened
-      ? requests.update(id, version ?? opened.version, fields, signal)
-      : requests.create(id, fields, signal),
+  const saveWrite: RecordEditor<Fields>['saveWrite'] = useChurchWrite<Fields>(
+    (fields, signal) =>
+      opened
+        ? requests.update(id, version ?? opened.version, fields, signal)
+        : requests.create(id, fields, signal),
   );
-  const version: number | undefined = useBaseVersion(
-    record?.version,
-    saveWrite.error,
-  );
+  const { version, loadLatest } = useConflictResolution({
+    form,
+    write: saveWrite,
+    latestVersion: record?.version,
+    latestValues: storedValues,
+    linkedFields,
+  });
   const deleteWrite = useChurchWrite<void>((_variables, signal) =>
     requests.remove(id, (record ?? opened)?.version ?? 0, signal),
   );
@@ -71,6 +87,7 @@ export function useRecordEditor<Fields>(
     isFinished,
     saveWrite,
     deleteWrite,
+    loadLatest,
     save: fields =>
       saveWrite.mutate(fields, {
         onSuccess: () => finish(t('scheduleEditor.saved')),

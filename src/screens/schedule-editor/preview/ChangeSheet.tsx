@@ -4,11 +4,11 @@ import Clock from 'lucide-react-native/icons/clock';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import type { Exception, Rule } from '../../../api/types';
+import { SessionSheet } from '../../../components/staff/SessionSheet';
 import { WriteNotice } from '../../../components/staff/WriteNotice';
 import {
   Banner,
   Button,
-  Sheet,
   showToast,
   Stack,
   TextField,
@@ -65,8 +65,7 @@ export function ChangeSheet({
   }
 
   return (
-    <Sheet
-      isVisible
+    <SessionSheet
       title={[text.formatTitle(rule), text.formatTime(rule.startTime)].join(
         t('common.listSeparator'),
       )}
@@ -158,6 +157,6 @@ export function ChangeSheet({
           onCancel={() => setIsPickerOpen(false)}
         />
       </Stack>
-    </Sheet>
+    </SessionSheet>
   );
 }

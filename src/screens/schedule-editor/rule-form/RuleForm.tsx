@@ -9,9 +9,24 @@ import type { EditedChurch } from '../editedChurch';
 import { RecordForm } from '../forms/RecordForm';
 import { useRecordEditor } from '../forms/useRecordEditor';
 import { RuleFormFields } from './RuleFormFields';
-import { toRuleFields, toRuleValues, type RuleFields } from './ruleValues';
+import {
+  toRuleFields,
+  toRuleValues,
+  type RuleFields,
+  type RuleValues,
+} from './ruleValues';
 
 type RuleWrite = RuleFields & { deleteOrphanedExceptions?: boolean };
+
+const RECURRENCE_FIELDS = [
+  'preset',
+  'weekdays',
+  'weeksOfMonth',
+  'dayOfMonth',
+  'seasonStart',
+  'seasonEnd',
+  'overrideLevel',
+] as const;
 
 export function RuleForm({
   church,
@@ -27,24 +42,27 @@ export function RuleForm({
   const storedValues = toRuleValues(rule, calendar);
   const form = useForm({ defaultValues: storedValues });
 
-  const editor = useRecordEditor<RuleWrite>(rule, {
-    create: (id, fields, signal) =>
-      api.POST('/rules', {
-        body: { ...fields, id, churchId: church.id },
-        signal,
-      }),
-    update: (id, version, fields, signal) =>
-      api.PUT('/rules/{id}', {
-        params: { path: { id } },
-        body: { ...fields, version },
-        signal,
-      }),
-    remove: (id, version, signal) =>
-      api.DELETE('/rules/{id}', {
-        params: { path: { id }, query: { version } },
-        signal,
-      }),
-  });
+  const editor = useRecordEditor<RuleWrite, RuleValues>(
+    { record: rule, form, storedValues, linkedFields: RECURRENCE_FIELDS },
+    {
+      create: (id, fields, signal) =>
+        api.POST('/rules', {
+          body: { ...fields, id, churchId: church.id },
+          signal,
+        }),
+      update: (id, version, fields, signal) =>
+        api.PUT('/rules/{id}', {
+          params: { path: { id } },
+          body: { ...fields, version },
+          signal,
+        }),
+      remove: (id, version, signal) =>
+        api.DELETE('/rules/{id}', {
+          params: { path: { id }, query: { version } },
+          signal,
+        }),
+    },
+  );
   const { error, reset } = editor.saveWrite;
   const orphanedDates = hasErrorCode(error, 'orphaned_exceptions')
     ? (error.body?.orphanedDates ?? [])
@@ -58,7 +76,6 @@ export function RuleForm({
         form={form}
         editor={editor}
         toFields={toRuleFields}
-        latestValues={storedValues}
       >
         <RuleFormFields calendar={calendar} />
       </RecordForm>
