@@ -13,8 +13,9 @@ import {
   Screen,
   Stack,
   Text,
+  useJoinDetails,
 } from '../../components/ui';
-import { isolateLeftToRight, joinDetails } from '../../i18n/localizedText';
+import { isolateLeftToRight } from '../../i18n/localizedText';
 import type { RootScreenProps } from '../../navigation/routes';
 import { getBeirutDate } from '../../schedule/beirutTime';
 import { useScheduleText } from '../../schedule/useScheduleText';
@@ -29,6 +30,7 @@ export function AdminChangesScreen({
 }: RootScreenProps<'AdminChanges'>): ReactNode {
   const { t } = useTranslation();
   const text = useScheduleText();
+  const joinDetails = useJoinDetails();
   const now = useNow();
   const query = useChanges();
   const refreshData = useStaffRefresh();

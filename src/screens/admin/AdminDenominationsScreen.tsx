@@ -3,16 +3,22 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GroupedList } from '../../components/staff/GroupedList';
-import { Button, EmptyState, Row, Screen } from '../../components/ui';
-import { joinDetails } from '../../i18n/localizedText';
+import {
+  Button,
+  EmptyState,
+  Row,
+  Screen,
+  useJoinDetails,
+} from '../../components/ui';
 import { useScheduleText } from '../../schedule/useScheduleText';
+import { useDenominations } from '../../staff/useDenominations';
 import { useStaffRefresh } from '../../staff/useStaffRefresh';
 import { DenominationFormSheet } from './DenominationFormSheet';
-import { useDenominations } from '../../staff/useDenominations';
 
 export function AdminDenominationsScreen(): ReactNode {
   const { t } = useTranslation();
   const text = useScheduleText();
+  const joinDetails = useJoinDetails();
   const denominations = useDenominations();
   const refreshData = useStaffRefresh();
   const [isAdding, setIsAdding] = useState(false);

@@ -7,11 +7,11 @@ import { Button, EmptyState, Row, Screen } from '../../components/ui';
 import { joinDetails } from '../../i18n/localizedText';
 import type { RootScreenProps } from '../../navigation/routes';
 import { groupItems } from '../../staff/groupItems';
+import { useDenominations } from '../../staff/useDenominations';
 import { useGroupings, type GroupingOption } from '../../staff/useGroupings';
 import { useStaffChurches } from '../../staff/useStaffChurches';
 import { useStaffRefresh } from '../../staff/useStaffRefresh';
 import { GroupingFormSheet } from './GroupingFormSheet';
-import { useDenominations } from '../../staff/useDenominations';
 
 export function AdminGroupingsScreen({
   navigation,

@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { StaffUser } from '../../api/types';
 import { SearchableChoiceSheet } from '../../components/staff/SearchableChoiceSheet';
 import { toGroupingChoice } from '../../components/staff/toGroupingChoice';
-import { Field, SegmentedControl, SelectField } from '../../components/ui';
+import { SelectField } from '../../components/ui';
 import { useGroupings } from '../../staff/useGroupings';
+import { SegmentedField } from './SegmentedField';
 import { useAssignmentText } from './useAssignmentText';
 
 export type StaffValues = Pick<StaffUser, 'email' | 'role' | 'groupingIds'>;
@@ -21,7 +22,7 @@ export function AssignmentFields({
   const { all } = useGroupings();
   const formatAssignment = useAssignmentText();
   const [isChoosing, setIsChoosing] = useState(false);
-  const { field: role } = useController({ control, name: 'role' });
+  const role = useWatch({ control, name: 'role' });
   const { field: groupingIds, fieldState } = useController({
     control,
     name: 'groupingIds',
@@ -44,21 +45,17 @@ export function AssignmentFields({
 
   return (
     <>
-      <Field
+      <SegmentedField
+        control={control}
+        name="role"
         label={t('admin.staff.role')}
-        hint={t(`admin.staff.roleHints.${role.value}`)}
-      >
-        <SegmentedControl
-          accessibilityLabel={t('admin.staff.role')}
-          options={ROLES.map(value => ({
-            value,
-            label: t(`staff.roles.${value}`),
-          }))}
-          value={role.value}
-          onChange={role.onChange}
-        />
-      </Field>
-      {role.value === 'editor' && (
+        hint={t(`admin.staff.roleHints.${role}`)}
+        options={ROLES.map(value => ({
+          value,
+          label: t(`staff.roles.${value}`),
+        }))}
+      />
+      {role === 'editor' && (
         <SelectField
           label={t('admin.groupings.title')}
           error={fieldState.error?.message}

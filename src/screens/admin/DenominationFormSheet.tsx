@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import type { Denomination, Schemas } from '../../api/types';
 import { SaveBar } from '../../components/staff/SaveBar';
 import { SessionSheet } from '../../components/staff/SessionSheet';
-import { Chip, ChipRow, Field, SegmentedControl } from '../../components/ui';
+import { Chip, ChipRow, Field } from '../../components/ui';
 import { useServices } from '../../platform/services';
 import { useScheduleText } from '../../schedule/useScheduleText';
 import { ReferenceNameFields } from './ReferenceNameFields';
 import { RemoveRecordButton } from './RemoveRecordButton';
+import { SegmentedField } from './SegmentedField';
 import { useReferenceForm } from './useReferenceForm';
 
 /** The dates that Lebanon's churches keep. */
@@ -62,25 +63,15 @@ export function DenominationFormSheet({
       <FormProvider {...form}>
         <ReferenceNameFields />
       </FormProvider>
-      <Controller
+      <SegmentedField
         control={form.control}
         name="easterCalendar"
-        render={({ field }) => (
-          <Field
-            label={t('admin.denominations.easter')}
-            hint={t('admin.denominations.easterHint')}
-          >
-            <SegmentedControl
-              accessibilityLabel={t('admin.denominations.easter')}
-              options={EASTER_CALENDARS.map(value => ({
-                value,
-                label: t(`admin.denominations.calendars.${value}`),
-              }))}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          </Field>
-        )}
+        label={t('admin.denominations.easter')}
+        hint={t('admin.denominations.easterHint')}
+        options={EASTER_CALENDARS.map(value => ({
+          value,
+          label: t(`admin.denominations.calendars.${value}`),
+        }))}
       />
       <Controller
         control={form.control}

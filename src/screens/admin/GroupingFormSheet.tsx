@@ -6,12 +6,13 @@ import type { Schemas } from '../../api/types';
 import { ChoiceField } from '../../components/staff/ChoiceField';
 import { SaveBar } from '../../components/staff/SaveBar';
 import { SessionSheet } from '../../components/staff/SessionSheet';
-import { Banner, Field, SegmentedControl } from '../../components/ui';
+import { Banner } from '../../components/ui';
 import { useServices } from '../../platform/services';
+import { useDenominations } from '../../staff/useDenominations';
 import type { GroupingOption } from '../../staff/useGroupings';
 import { ReferenceNameFields } from './ReferenceNameFields';
 import { RemoveRecordButton } from './RemoveRecordButton';
-import { useDenominations } from '../../staff/useDenominations';
+import { SegmentedField } from './SegmentedField';
 import { useReferenceForm } from './useReferenceForm';
 
 interface GroupingFormSheetProps {
@@ -69,22 +70,14 @@ export function GroupingFormSheet({
         <Banner tone="accent" message={t('admin.groupings.unassignedHint')} />
       ) : (
         <>
-          <Controller
+          <SegmentedField
             control={form.control}
             name="kind"
-            render={({ field }) => (
-              <Field label={t('admin.groupings.kind')}>
-                <SegmentedControl
-                  accessibilityLabel={t('admin.groupings.kind')}
-                  options={GROUPING_KINDS.map(value => ({
-                    value,
-                    label: t(`admin.groupings.kinds.${value}`),
-                  }))}
-                  value={field.value}
-                  onChange={field.onChange}
-                />
-              </Field>
-            )}
+            label={t('admin.groupings.kind')}
+            options={GROUPING_KINDS.map(value => ({
+              value,
+              label: t(`admin.groupings.kinds.${value}`),
+            }))}
           />
           <Controller
             control={form.control}

@@ -77,25 +77,6 @@ export function PositionFields({
 
   return (
     <FormSection title={t('staff.position.title')}>
-      <MapView
-        pins={
-          position
-            ? [
-                {
-                  ...position,
-                  id: 'church',
-                  isApproximate,
-                  accessibilityLabel: t('staff.position.pin'),
-                },
-              ]
-            : []
-        }
-        focus={focus ? [focus] : []}
-        onMapPress={tapped => setPosition(tapped, 'exact')}
-        onPinPress={() => position && setPosition(position, 'exact')}
-        style={styles.map}
-      />
-      <PositionNotice form={form} onRestored={setFocus} />
       <Group>
         <Row
           icon={Search}
@@ -121,6 +102,25 @@ export function PositionFields({
           message={t(`staff.position.failures.${device.failure}`)}
         />
       )}
+      <MapView
+        pins={
+          position
+            ? [
+                {
+                  ...position,
+                  id: 'church',
+                  isApproximate,
+                  accessibilityLabel: t('staff.position.pin'),
+                },
+              ]
+            : []
+        }
+        focus={focus ? [focus] : []}
+        onMapPress={tapped => setPosition(tapped, 'exact')}
+        onPinPress={() => position && setPosition(position, 'exact')}
+        style={styles.map}
+      />
+      <PositionNotice form={form} onRestored={setFocus} />
       <View ref={coordinatesRef}>
         <CoordinateFields form={form} onBlur={showTypedPosition} />
       </View>

@@ -4,8 +4,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StaffChurchSummary } from '../../api/types';
 import { GroupedList } from '../../components/staff/GroupedList';
-import { EmptyState, Stack } from '../../components/ui';
-import { joinDetails } from '../../i18n/localizedText';
+import { EmptyState, Stack, useJoinDetails } from '../../components/ui';
 import { groupItems } from '../../staff/groupItems';
 import { useStaffUser } from '../../staff/staffUserContext';
 import type { ChurchFilter } from '../../staff/useChurchFilter';
@@ -28,23 +27,26 @@ export function DashboardList({
   const { t } = useTranslation();
   const { role } = useStaffUser();
   const groupings = useGroupings();
+  const joinDetails = useJoinDetails();
   const refreshData = useStaffRefresh();
   const feastGaps = useFeastGaps();
   const [feastGapKey, setFeastGapKey] = useState<string | null>(null);
   const feastGap = feastGaps.find(gap => getFeastGapKey(gap) === feastGapKey);
 
-  const sections = useMemo(() => {
+  const churchesByGrouping = useMemo(() => {
     const gapChurchIds = feastGap && new Set(feastGap.churchIds);
-    const churchesByGrouping = groupItems(
+    return groupItems(
       filter.churches.filter(church => gapChurchIds?.has(church.id) ?? true),
       church => church.groupingId,
     );
-    return groupings.all.map(({ grouping, name, denominationName }) => ({
+  }, [feastGap, filter.churches]);
+  const sections = groupings.all.map(
+    ({ grouping, name, denominationName }) => ({
       key: grouping.id,
       title: joinDetails([name, denominationName]),
       data: churchesByGrouping.get(grouping.id) ?? [],
-    }));
-  }, [feastGap, filter.churches, groupings.all]);
+    }),
+  );
 
   const emptyState =
     allChurches.length > 0 ? (

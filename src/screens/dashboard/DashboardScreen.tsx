@@ -1,12 +1,14 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StaffChurchSummary } from '../../api/types';
+import { syncCatalogue } from '../../catalogue/syncCatalogue';
 import { ChurchFilterBar } from '../../components/staff/ChurchFilterBar';
 import { QueryState } from '../../components/staff/QueryState';
 import { WriteNotice } from '../../components/staff/WriteNotice';
 import { Button, Screen } from '../../components/ui';
 import type { RootScreenProps } from '../../navigation/routes';
+import { useServices } from '../../platform/services';
 import { useChurchFilter } from '../../staff/useChurchFilter';
 import { useGroupings } from '../../staff/useGroupings';
 import { useStaffChurches } from '../../staff/useStaffChurches';
@@ -18,6 +20,7 @@ export function DashboardScreen({
   navigation,
 }: RootScreenProps<'Dashboard'>): ReactNode {
   const { t } = useTranslation();
+  const services = useServices();
   const query = useStaffChurches();
   const churches = query.data ?? NO_CHURCHES;
   const filter = useChurchFilter(churches);
@@ -26,6 +29,11 @@ export function DashboardScreen({
   // Above the keyboard of a small phone, the button would cover the results.
   const hasSearchResults =
     filter.criteria.query !== '' && filter.churches.length > 0;
+
+  // Churches are listed under the catalogue's groupings, so one that is newer than the last sync would hide its churches.
+  useEffect(() => {
+    void syncCatalogue(services);
+  }, [services]);
 
   return (
     <Screen

@@ -24,7 +24,7 @@ async function searchRecords(records: unknown[]) {
       },
     },
   );
-  await fillField('Name, town, note or e-mail', 'george');
+  await fillField('Name or e-mail', 'george');
   return app;
 }
 

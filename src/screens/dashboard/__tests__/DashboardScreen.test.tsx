@@ -3,8 +3,10 @@ import { createErrorReply } from '../../../../dev/fake-server/routeTable';
 import { STAFF_READ_ROUTES } from '../../../../dev/fake-server/staffFixtures';
 import {
   fillField,
+  listRequests,
   pressControl,
   renderStaffScreen,
+  waitForRequest,
 } from '../../../../test/staffScreens';
 
 const DASHBOARD = { name: 'Dashboard' } as const;
@@ -173,4 +175,22 @@ test('the list stays visible offline, with "Connect to save"', async () => {
 
   expect(screen.getByText('Connect to save')).toBeOnTheScreen();
   expect(screen.getByText('Saint Rafqa')).toBeOnTheScreen();
+});
+
+test('Add church makes room for search results', async () => {
+  await renderStaffScreen({ name: 'Dashboard' });
+
+  await fillField('Church or town', 'Rafqa');
+
+  expect(screen.queryByRole('button', { name: 'Add church' })).toBeNull();
+});
+
+test('opening the dashboard syncs the groupings that it lists churches under', async () => {
+  const app = await renderStaffScreen({ name: 'Settings' });
+  await screen.findByText(/rita@/);
+  const syncCount = listRequests(app, 'GET /catalogue').length;
+
+  await pressControl('Editor dashboard');
+
+  expect(await waitForRequest(app, 'GET /catalogue', syncCount)).toBeDefined();
 });
