@@ -19,17 +19,6 @@ export const churchIdentityColumns = {
   townAr: churches.townAr,
 };
 
-export const churchTimestampColumns = {
-  timesConfirmedAt: selectInstant<string | null>(churches.timesConfirmedAt),
-  updatedAt: selectInstant<string>(churches.updatedAt),
-};
-
-export const churchStatusColumns = {
-  published: churches.published,
-  hidden: churches.hidden,
-  version: churches.version,
-};
-
 const publicColumns = {
   ...churchIdentityColumns,
   addressText: churches.addressText,
@@ -37,7 +26,8 @@ const publicColumns = {
   whatsapp: churches.whatsapp,
   email: churches.email,
   website: churches.website,
-  ...churchTimestampColumns,
+  timesConfirmedAt: selectInstant<string | null>(churches.timesConfirmedAt),
+  updatedAt: selectInstant<string>(churches.updatedAt),
 };
 
 /** Leaves out the ids of deleted, unpublished and hidden churches. */
@@ -61,7 +51,9 @@ export async function readStaffChurch(
   const rows = await db
     .select({
       ...publicColumns,
-      ...churchStatusColumns,
+      published: churches.published,
+      hidden: churches.hidden,
+      version: churches.version,
       sourceUrl: churches.sourceUrl,
     })
     .from(churches)

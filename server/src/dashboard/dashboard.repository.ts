@@ -1,14 +1,13 @@
 import type { Coordinates } from '@naqous/domain';
-import { and, between, eq, or, type SQL, sql } from 'drizzle-orm';
+import { and, between, or, type SQL, sql } from 'drizzle-orm';
 import { type Actor, getScopeCondition } from '../access/actor.js';
 import {
   churchIdentityColumns,
-  churchStatusColumns,
-  churchTimestampColumns,
   isPublicChurch,
 } from '../churches/churches.repository.js';
 import type { Database } from '../database/database.service.js';
-import { churches, groupings } from '../database/schema/index.js';
+import { selectInstant } from '../database/queries.js';
+import { churches } from '../database/schema/index.js';
 import type { ChurchReference, ChurchSummary } from './dashboard.dto.js';
 
 function hasCurrentRule(today: string): SQL<boolean> {
@@ -16,27 +15,31 @@ function hasCurrentRule(today: string): SQL<boolean> {
     and (rules.valid_until is null or rules.valid_until >= ${today}))`;
 }
 
-export function listChurchSummaries(
+function isInScope(actor: Actor): SQL {
+  return getScopeCondition(actor, churches.groupingId) ?? sql`true`;
+}
+
+/** Plain SQL: for an admin, Drizzle's row mapping took longer than the query. */
+export async function listChurchSummaries(
   db: Database,
   actor: Actor,
   today: string,
 ): Promise<ChurchSummary[]> {
-  return db
-    .select({
-      ...churchIdentityColumns,
-      ...churchStatusColumns,
-      ...churchTimestampColumns,
-      hasTimes: sql<boolean>`${hasCurrentRule(today)} or exists (select from events
-        where events.church_id = churches.id and events.date >= ${today})`,
-      openReportCount: sql<number>`(select count(*)::int from reports
-        where reports.church_id = churches.id and reports.resolved_at is null)`,
-    })
-    .from(churches)
-    .where(getScopeCondition(actor, churches.groupingId))
-    .orderBy(
-      sql`coalesce(${churches.nameEn}, ${churches.nameAr})`,
-      churches.id,
-    );
+  const { rows } = await db.execute<ChurchSummary>(sql`
+    select id, name_en as "nameEn", name_ar as "nameAr", grouping_id as "groupingId",
+      lat, lon, position_accuracy as "positionAccuracy", town, town_ar as "townAr",
+      published, hidden, version,
+      ${selectInstant(churches.timesConfirmedAt)} as "timesConfirmedAt",
+      ${selectInstant(churches.updatedAt)} as "updatedAt",
+      ${hasCurrentRule(today)} or exists (select from events
+        where events.church_id = churches.id and events.date >= ${today}) as "hasTimes",
+      coalesce(open_reports.count, 0)::int as "openReportCount"
+    from churches left join (
+      select church_id, count(*) from reports where resolved_at is null group by church_id
+    ) as open_reports on open_reports.church_id = churches.id
+    where ${isInScope(actor)}
+    order by coalesce(name_en, name_ar), id`);
+  return rows;
 }
 
 /** Lists the churches around `center` that are public or in the actor's scope. */
@@ -46,7 +49,6 @@ export function listVisibleChurchesAround(
   center: Coordinates,
   marginDegrees: number,
 ): Promise<ChurchReference[]> {
-  const isInScope = getScopeCondition(actor, churches.groupingId);
   return db
     .select(churchIdentityColumns)
     .from(churches)
@@ -62,37 +64,36 @@ export function listVisibleChurchesAround(
           center.lon - marginDegrees,
           center.lon + marginDegrees,
         ),
-        isInScope && or(isInScope, isPublicChurch),
+        or(isInScope(actor), isPublicChurch),
       ),
     );
 }
 
-/**
- * Lists the actor's public churches of one denomination that have a rule. One
- * without `hasDatedEntries` has only rules that repeat all year.
- */
-export function listChurchesWithRules(
+type ChurchWithRules = {
+  id: string;
+  denominationId: string;
+  /** False when no entry can be a special time between the two dates. */
+  hasDatedEntries: boolean;
+};
+
+/** Lists the actor's public churches that have a rule on or after `fromDate`. */
+export async function listChurchesWithRules(
   db: Database,
   actor: Actor,
-  denominationId: string,
-  today: string,
-): Promise<{ id: string; hasDatedEntries: boolean }[]> {
-  const hasDatedEntries = sql<boolean>`churches.id in (
-    select church_id from events where date >= ${today}
-    union select church_id from closures where end_date >= ${today}
-    union select church_id from rules
-      where override_level <> 'none' or season is not null or valid_until >= ${today})`;
-  return db
-    .select({ id: churches.id, hasDatedEntries })
-    .from(churches)
-    .innerJoin(groupings, eq(groupings.id, churches.groupingId))
-    .where(
-      and(
-        eq(groupings.denominationId, denominationId),
-        getScopeCondition(actor, churches.groupingId),
-        isPublicChurch,
-        hasCurrentRule(today),
-      ),
-    )
-    .orderBy(churches.id);
+  fromDate: string,
+  toDate: string,
+): Promise<ChurchWithRules[]> {
+  const { rows } = await db.execute<ChurchWithRules>(sql`
+    select churches.id, denomination_id as "denominationId", churches.id in (
+      select church_id from events where date between ${fromDate} and ${toDate}
+      union
+      select church_id from closures where end_date >= ${fromDate} and start_date <= ${toDate}
+      union
+      select church_id from rules where override_level = 'feast' or season is not null
+        or (valid_until >= ${fromDate} and valid_from <= ${toDate})
+    ) as "hasDatedEntries"
+    from churches join groupings on groupings.id = grouping_id
+    where ${isInScope(actor)} and ${isPublicChurch} and ${hasCurrentRule(fromDate)}
+    order by churches.id`);
+  return rows;
 }

@@ -1,8 +1,4 @@
-import {
-  addDays,
-  hasSpecialTimes,
-  listFeastsWithoutSpecialTimes,
-} from '@naqous/domain';
+import { addDays } from '@naqous/domain';
 import { Injectable } from '@nestjs/common';
 import type { Actor } from '../access/actor.js';
 import { getChurchInScope } from '../churches/church-access.js';
@@ -24,9 +20,9 @@ import {
   listVisibleChurchesAround,
 } from './dashboard.repository.js';
 import { CANDIDATE_MARGIN_DEGREES, selectDuplicates } from './duplicates.js';
+import { findFeastGaps, listFeasts } from './feast-gaps.js';
 
 const FEAST_NOTICE_DAYS = 21;
-const EMPTY_SCHEDULE = { rules: [], events: [], exceptions: [] };
 
 @Injectable()
 export class DashboardService {
@@ -63,50 +59,16 @@ export class DashboardService {
   ): Promise<FeastGap[]> {
     const toDate = addDays(fromDate, FEAST_NOTICE_DAYS);
     return this.database.readSnapshot(async db => {
-      const gaps = new Map<string, FeastGap>();
-      for (const denomination of await listDenominations(db)) {
-        const feasts = listFeastsWithoutSpecialTimes(
-          EMPTY_SCHEDULE,
-          denomination,
-          fromDate,
-          toDate,
-        );
-        if (feasts.length === 0) {
-          continue;
-        }
-        const churches = await listChurchesWithRules(
-          db,
-          actor,
-          denomination.id,
-          fromDate,
-        );
-        const datedChurches = await attachTimetables(
-          db,
-          churches.filter(church => church.hasDatedEntries),
-        );
-        const { easterCalendar } = denomination;
-        for (const { date, feast } of feasts) {
-          const coveredIds = new Set(
-            datedChurches
-              .filter(church =>
-                hasSpecialTimes({ ...church, easterCalendar }, date),
-              )
-              .map(church => church.id),
-          );
-          const churchIds = churches
-            .map(church => church.id)
-            .filter(id => !coveredIds.has(id));
-          const key = `${date} ${feast}`;
-          gaps.set(key, {
-            date,
-            feast,
-            churchIds: churchIds.concat(gaps.get(key)?.churchIds ?? []),
-          });
-        }
+      const feasts = listFeasts(await listDenominations(db), fromDate, toDate);
+      if (feasts.length === 0) {
+        return [];
       }
-      return [...gaps.values()]
-        .filter(gap => gap.churchIds.length > 0)
-        .sort((first, second) => first.date.localeCompare(second.date));
+      const churches = await listChurchesWithRules(db, actor, fromDate, toDate);
+      const timetables = await attachTimetables(
+        db,
+        churches.filter(church => church.hasDatedEntries),
+      );
+      return findFeastGaps(feasts, churches, timetables);
     });
   }
 }

@@ -15,6 +15,7 @@ import type { Settings } from '../settings/settings.js';
 import { createValidationPipe } from '../validation/validation.pipe.js';
 import { registerBodyLimits } from './body-limit.js';
 import { registerCacheControl } from './cache-control.js';
+import { COMPRESSION_OPTIONS } from './compression.js';
 import { registerDraining } from './draining.js';
 import { registerRequestLog } from './request-log.js';
 
@@ -55,11 +56,7 @@ export async function createApp(
       exposedHeaders: ['content-disposition', 'retry-after'],
     });
   }
-  // Request bodies are not decompressed: their limit counts the bytes received.
-  await app.register(compress, {
-    encodings: ['gzip'],
-    globalDecompression: false,
-  });
+  await app.register(compress, COMPRESSION_OPTIONS);
   app.useGlobalPipes(createValidationPipe());
   app.useGlobalFilters(errorFilter);
   return app;

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { churchSummarySchema } from '../../src/dashboard/dashboard.dto.js';
 import {
   buildChurchBody,
   buildClosureBody,
@@ -55,6 +56,12 @@ describe('GET /staff/churches', () => {
       expect(response.body).toMatchObject([{ hasTimes }]);
     },
   );
+
+  it('holds the documented fields and no others', async () => {
+    const { body } = await editor.api.get('/staff/churches');
+
+    expect(churchSummarySchema.array().parse(body)).toEqual(body);
+  });
 
   it('counts open reports', async () => {
     await server.visitor
@@ -181,6 +188,12 @@ describe('GET /staff/feast-gaps', () => {
           end: { easterOffsetDays: 0 },
         },
       },
+    ],
+    [
+      'a rule limited to that week',
+      '/rules',
+      buildRuleBody,
+      { weekdays: [5], validFrom: '2027-03-21', validUntil: '2027-03-28' },
     ],
     ['a closure', '/closures', buildClosureBody, { startDate: '2027-03-01' }],
   ])(
