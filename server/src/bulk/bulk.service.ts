@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import { type Actor, assertGroupingAccess } from '../access/actor.js';
+import type { Actor } from '../access/actor.js';
 import {
+  assertTargetGrouping,
   describeChurchChange,
   getChurchInScope,
 } from '../churches/church-access.js';
@@ -11,14 +12,10 @@ import {
   DatabaseService,
 } from '../database/database.service.js';
 import { insertRows } from '../database/queries.js';
-import {
-  findRecord,
-  hasSameFields,
-  INITIAL_VERSION,
-} from '../database/records.js';
-import { type ChurchRow, groupings, rules } from '../database/schema/index.js';
+import { hasSameFields, INITIAL_VERSION } from '../database/records.js';
+import { type ChurchRow, rules } from '../database/schema/index.js';
 import type { WriteTransaction } from '../database/write-transaction.js';
-import { ApiError, createValidationError } from '../errors/api-error.js';
+import { ApiError } from '../errors/api-error.js';
 import { getBeirutToday } from '../time/beirut-time.js';
 import { attachTimetables } from '../timetables/timetables.repository.js';
 import type {
@@ -54,10 +51,7 @@ export class BulkService {
     { churchIds, groupingId }: GroupingAssignment,
   ): Promise<BulkResult> {
     return this.writer.write(actor, async transaction => {
-      assertGroupingAccess(actor, groupingId);
-      if (!(await findRecord(transaction.db, groupings, groupingId))) {
-        throw createValidationError({ groupingId: 'unknown_reference' });
-      }
+      await assertTargetGrouping(transaction.db, actor, groupingId);
       return setChurchFields(transaction, actor, churchIds, { groupingId });
     });
   }

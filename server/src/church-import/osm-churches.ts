@@ -22,7 +22,7 @@ export interface OsmChurch extends ChurchNames, Coordinates, ChurchContacts {
   addressText: string;
 }
 
-export type SkipReason = 'noGeometry' | 'outsideLebanon' | 'ruin' | 'unnamed';
+type SkipReason = 'noGeometry' | 'outsideLebanon' | 'ruin' | 'unnamed';
 
 export interface OsmChurchList {
   churches: OsmChurch[];

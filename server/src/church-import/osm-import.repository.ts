@@ -1,12 +1,12 @@
 import { UNSPECIFIED_DENOMINATION_CODE } from '@naqous/domain';
 import { Injectable } from '@nestjs/common';
 import { and, eq, sql } from 'drizzle-orm';
+import { describeChurchChange } from '../churches/church-access.js';
 import type { Database } from '../database/database.service.js';
 import { isAnyId } from '../database/queries.js';
+import { INITIAL_VERSION } from '../database/records.js';
 import { churches, denominations } from '../database/schema/index.js';
 import type { WriteTransaction } from '../database/write-transaction.js';
-
-const INITIAL_VERSION = 1;
 
 @Injectable()
 export class OsmImportRepository {
@@ -57,15 +57,8 @@ export class OsmImportRepository {
       .where(isAnyId(churches.id, churchIds))
       .returning();
     transaction.markChurchesChanged(churchIds);
-    for (const { id, nameEn, nameAr } of rows) {
-      transaction.logChange({
-        action: 'update',
-        recordType: 'church',
-        recordId: id,
-        churchId: id,
-        nameEn,
-        nameAr,
-      });
+    for (const church of rows) {
+      transaction.logChange(describeChurchChange(church, 'update'));
     }
   }
 }

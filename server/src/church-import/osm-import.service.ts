@@ -67,7 +67,7 @@ export class OsmImportService {
           )
         : [];
       if (!dryRun) {
-        // Duplicates too: deleting the stored church must not let its twin in.
+        // Duplicates too: deleting the stored church must not let its duplicate be imported.
         await this.sources.addLoadedKeys(db, unseenChurches);
         await this.insertChurches(transaction, newChurches, publish);
         await this.repository.publishChurches(transaction, draftIds);

@@ -1,7 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { type Actor, assertGroupingAccess } from '../access/actor.js';
+import type { Actor } from '../access/actor.js';
 import { CatalogueWriter } from '../database/catalogue-writer.js';
-import type { Database } from '../database/database.service.js';
 import {
   assertVersion,
   deleteRecord,
@@ -12,10 +11,13 @@ import {
   insertRecord,
   updateRecord,
 } from '../database/records.js';
-import { churches, groupings } from '../database/schema/index.js';
+import { churches } from '../database/schema/index.js';
 import type { WriteTransaction } from '../database/write-transaction.js';
-import { createValidationError } from '../errors/api-error.js';
-import { describeChurchChange, getChurchInScope } from './church-access.js';
+import {
+  assertTargetGrouping,
+  describeChurchChange,
+  getChurchInScope,
+} from './church-access.js';
 import type {
   ChurchCreate,
   ChurchUpdate,
@@ -131,15 +133,4 @@ async function applyUpdate(
   await updateRecord(db, churches, id, fields);
   transaction.markChurchesChanged([id]);
   transaction.logChange(describeChurchChange({ id, ...fields }, 'update'));
-}
-
-async function assertTargetGrouping(
-  db: Database,
-  actor: Actor,
-  groupingId: string,
-): Promise<void> {
-  assertGroupingAccess(actor, groupingId);
-  if (!(await findRecord(db, groupings, groupingId))) {
-    throw createValidationError({ groupingId: 'unknown_reference' });
-  }
 }

@@ -1,10 +1,7 @@
 import { type Column, getTableColumns, type SQL, sql } from 'drizzle-orm';
-import { CasingCache } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from './database.service.js';
-
-const INSERT_BATCH_SIZE = 5000;
-const columnNames = new CasingCache('snake_case');
+import { getColumnName, splitIntoBatches } from './row-batches.js';
 
 /** Unlike `inArray`, binds one parameter however many ids there are. */
 export function isAnyId(column: Column, ids: Iterable<string>): SQL {
@@ -12,9 +9,9 @@ export function isAnyId(column: Column, ids: Iterable<string>): SQL {
 }
 
 /**
- * Inserts many rows as one JSON parameter per batch, which avoids the limit of
- * 65,535 parameters. A key that one row sets must be set by every row unless
- * its column is nullable; keys that no row sets take the column's default.
+ * Inserts many rows. A key that one row sets must be set by every row unless
+ * its column is nullable; keys that no row sets take the column's default, and
+ * keys that name no column are ignored.
  */
 export async function insertRows<Table extends PgTable>(
   db: Database,
@@ -24,19 +21,10 @@ export async function insertRows<Table extends PgTable>(
   const columns = Object.entries(getTableColumns(table)).filter(([key]) =>
     rows.some((row: Record<string, unknown>) => row[key] !== undefined),
   );
-  const targets = columns.map(([, column]) =>
-    sql.identifier(columnNames.getColumnCasing(column)),
-  );
-  const definitions = columns.map(
-    ([key, column]) =>
-      sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
-  );
-  for (let start = 0; start < rows.length; start += INSERT_BATCH_SIZE) {
-    const batch = JSON.stringify(rows.slice(start, start + INSERT_BATCH_SIZE));
+  const targets = columns.map(([, column]) => getColumnName(column));
+  for (const batch of splitIntoBatches(columns, rows)) {
     await db.execute(sql`
-      insert into ${table} (${sql.join(targets, sql`, `)})
-      select * from json_to_recordset(${batch}::json)
-        as source(${sql.join(definitions, sql`, `)})`);
+      insert into ${table} (${sql.join(targets, sql`, `)}) select * from ${batch}`);
   }
 }
 

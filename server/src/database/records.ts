@@ -11,7 +11,7 @@ export interface VersionedRecord {
 }
 
 export type VersionedTable = PgTable & { id: PgColumn; version: PgColumn };
-export type RecordOf<Table extends VersionedTable> = Table['$inferSelect'] &
+type RecordOf<Table extends VersionedTable> = Table['$inferSelect'] &
   VersionedRecord;
 
 /** A repeated create is an update of the record that the first attempt made. */

@@ -1,59 +1,61 @@
 import { Injectable } from '@nestjs/common';
 import type { Actor } from '../access/actor.js';
 import { CatalogueWriter } from '../database/catalogue-writer.js';
-import type { Database } from '../database/database.service.js';
-import {
-  assertVersion,
-  deleteRecord,
-  findRecord,
-  getRecord,
-  hasSameFields,
-  INITIAL_VERSION,
-  insertRecord,
-  updateRecord,
-} from '../database/records.js';
+import { findRecord } from '../database/records.js';
 import { denominations, groupings } from '../database/schema/index.js';
-import type { WriteTransaction } from '../database/write-transaction.js';
 import { ApiError, createValidationError } from '../errors/api-error.js';
-import { recordReferenceChange } from './record-reference-change.js';
 import type {
   Grouping,
   GroupingCreate,
   GroupingUpdate,
 } from './reference.dto.js';
 import { countChurches, readGrouping } from './reference.repository.js';
+import {
+  createReference,
+  deleteReference,
+  type ReferenceKind,
+  updateReference,
+} from './reference-writes.js';
+
+const GROUPING_KIND: ReferenceKind<typeof groupings> = {
+  recordType: 'grouping',
+  table: groupings,
+  async assertValid(db, { denominationId }, stored) {
+    if (!(await findRecord(db, denominations, denominationId))) {
+      throw createValidationError({ denominationId: 'unknown_reference' });
+    }
+    if (stored?.isUnassigned && denominationId !== stored.denominationId) {
+      throw createValidationError({ denominationId: 'invalid' });
+    }
+  },
+  async assertUnused(db, id) {
+    if ((await countChurches(db, id)) > 0) {
+      throw new ApiError(
+        'grouping_not_empty',
+        `Grouping ${id} still has churches`,
+      );
+    }
+  },
+};
 
 @Injectable()
 export class GroupingsService {
   constructor(private readonly writer: CatalogueWriter) {}
 
   createGrouping(admin: Actor, input: GroupingCreate): Promise<Grouping> {
-    const { id, ...fields } = input;
-    return this.writer.writeAndRead(admin, readGrouping, async transaction => {
-      const { db } = transaction;
-      if (await findRecord(db, groupings, id)) {
-        await applyUpdate(transaction, id, {
-          ...fields,
-          version: INITIAL_VERSION,
-        });
-        return id;
-      }
-      await assertDenominationExists(db, fields.denominationId);
-      await insertRecord(db, groupings, input);
-      recordReferenceChange(transaction, 'create', 'grouping', input);
-      return id;
-    });
+    return this.writer.writeAndRead(admin, readGrouping, transaction =>
+      createReference(transaction, GROUPING_KIND, input),
+    );
   }
 
   updateGrouping(
     admin: Actor,
     id: string,
-    update: GroupingUpdate,
+    { version, ...fields }: GroupingUpdate,
   ): Promise<Grouping> {
-    return this.writer.writeAndRead(admin, readGrouping, async transaction => {
-      await applyUpdate(transaction, id, update);
-      return id;
-    });
+    return this.writer.writeAndRead(admin, readGrouping, transaction =>
+      updateReference(transaction, GROUPING_KIND, { ...fields, id }, version),
+    );
   }
 
   deleteGrouping(
@@ -61,46 +63,8 @@ export class GroupingsService {
     id: string,
     version: number | undefined,
   ): Promise<void> {
-    return this.writer.write(admin, async transaction => {
-      const { db } = transaction;
-      const stored = await getRecord(db, groupings, id);
-      assertVersion(stored, version);
-      if ((await countChurches(db, id)) > 0) {
-        throw new ApiError(
-          'grouping_not_empty',
-          `Grouping ${id} still has churches`,
-        );
-      }
-      await deleteRecord(db, groupings, id);
-      recordReferenceChange(transaction, 'delete', 'grouping', stored);
-    });
-  }
-}
-
-async function applyUpdate(
-  transaction: WriteTransaction,
-  id: string,
-  { version, ...fields }: GroupingUpdate,
-): Promise<void> {
-  const { db } = transaction;
-  const stored = await getRecord(db, groupings, id);
-  if (hasSameFields(stored, fields)) {
-    return;
-  }
-  assertVersion(stored, version);
-  await assertDenominationExists(db, fields.denominationId);
-  if (stored.isUnassigned && fields.denominationId !== stored.denominationId) {
-    throw createValidationError({ denominationId: 'invalid' });
-  }
-  await updateRecord(db, groupings, id, fields);
-  recordReferenceChange(transaction, 'update', 'grouping', { id, ...fields });
-}
-
-async function assertDenominationExists(
-  db: Database,
-  id: string,
-): Promise<void> {
-  if (!(await findRecord(db, denominations, id))) {
-    throw createValidationError({ denominationId: 'unknown_reference' });
+    return this.writer.write(admin, transaction =>
+      deleteReference(transaction, GROUPING_KIND, id, version),
+    );
   }
 }

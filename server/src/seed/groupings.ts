@@ -1,7 +1,7 @@
 import type { GroupingKind } from '@naqous/domain';
 import type { DenominationCode } from './denominations.js';
 
-export interface StarterGrouping {
+interface StarterGrouping {
   code: string;
   denominationCode: DenominationCode;
   kind: GroupingKind;

@@ -18,33 +18,6 @@ function getGroupingKey(groupingCode: string): string {
   return `grouping:${groupingCode}`;
 }
 
-function toNewChurch(church: StarterChurch, groupingId: string): NewChurch {
-  const {
-    nameEn,
-    nameAr,
-    town,
-    townAr,
-    lat,
-    lon,
-    positionAccuracy,
-    sourceKey,
-    sourceUrl,
-  } = church;
-  return {
-    nameEn,
-    nameAr,
-    town,
-    townAr,
-    lat,
-    lon,
-    positionAccuracy,
-    sourceKey,
-    sourceUrl,
-    groupingId,
-    published: true,
-  };
-}
-
 /**
  * Loads each starter record once and never updates one. A record whose parent
  * staff have deleted is left out.
@@ -129,7 +102,7 @@ export class SeedService {
             denominationId,
           );
       if (groupingId) {
-        rows.push(toNewChurch(church, groupingId));
+        rows.push({ ...church, groupingId, published: true });
       }
     }
     await this.sources.insertChurches(transaction, rows);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { UNSPECIFIED_DENOMINATION_CODE } from '@naqous/domain';
 import { Injectable } from '@nestjs/common';
 import { eq, sql } from 'drizzle-orm';
+import { describeChurchChange } from '../churches/church-access.js';
 import type { Database } from '../database/database.service.js';
 import { insertRows } from '../database/queries.js';
 import {
@@ -97,15 +98,8 @@ export class SourcesRepository {
     const rows = newChurches.map(church => ({ ...church, id: randomUUID() }));
     await insertRows(transaction.db, churches, rows);
     transaction.markChurchesChanged(rows.map(({ id }) => id));
-    for (const { id, nameEn, nameAr } of rows) {
-      transaction.logChange({
-        action: 'import',
-        recordType: 'church',
-        recordId: id,
-        churchId: id,
-        nameEn,
-        nameAr,
-      });
+    for (const church of rows) {
+      transaction.logChange(describeChurchChange(church, 'import'));
     }
   }
 }

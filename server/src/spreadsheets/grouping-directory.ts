@@ -2,7 +2,7 @@ import type { EasterCalendar } from '@naqous/domain';
 import { CellError, toLookupKey } from './cells/codec.js';
 import { type Cells, getLabel, type SheetLanguage } from './columns.js';
 
-export interface GroupingEntry {
+interface GroupingEntry {
   id: string;
   nameEn: string;
   nameAr: string;

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Actor } from '../access/actor.js';
 import { DatabaseService } from '../database/database.service.js';
+import { TaskQueue } from '../database/task-queue.js';
 import { ApiError } from '../errors/api-error.js';
 import { PlacesService } from '../places/places.service.js';
 import { Settings } from '../settings/settings.js';
@@ -16,6 +17,7 @@ import type {
 
 const MAX_REPORT_LIST_LENGTH = 500;
 const MAX_PENDING_JOB_COUNT = 8;
+const JOB_QUEUE_TIMEOUT_MS = 120_000;
 const MIME_TYPES = {
   csv: 'text/csv',
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
@@ -35,7 +37,7 @@ function toFile(
 
 @Injectable()
 export class SpreadsheetsService {
-  private lastJob: Promise<unknown> = Promise.resolve();
+  private readonly queue = new TaskQueue(JOB_QUEUE_TIMEOUT_MS);
   private pendingJobCount = 0;
 
   constructor(
@@ -104,12 +106,8 @@ export class SpreadsheetsService {
       );
     }
     this.pendingJobCount += 1;
-    const result = this.lastJob.then(() =>
-      runJobInWorker<Result>(this.settings, job),
-    );
-    this.lastJob = Promise.allSettled([result]).then(
-      () => (this.pendingJobCount -= 1),
-    );
-    return result;
+    return this.queue
+      .enqueueTask(() => runJobInWorker<Result>(this.settings, job))
+      .finally(() => (this.pendingJobCount -= 1));
   }
 }

@@ -7,7 +7,6 @@ const assignmentSchema = z.object({
   role: z.enum(staffRoleEnum.enumValues),
   groupingIds: z.array(idSchema).transform(ids => [...new Set(ids)].sort()),
 });
-export type Assignment = z.infer<typeof assignmentSchema>;
 
 export const staffInvitationSchema = assignmentSchema
   .extend({ id: idSchema, email: emailSchema })

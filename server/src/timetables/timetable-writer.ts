@@ -89,9 +89,7 @@ export class TimetableWriter {
       readStaffChurch,
       async transaction => {
         const { db } = transaction;
-        const stored = await getRecord(db, kind.table, id);
-        const churchId = await kind.getChurchId(db, stored);
-        const church = await getChurchInScope(db, actor, churchId);
+        const { stored, church } = await getEntryInScope(db, actor, kind, id);
         const entry = { ...stored, ...update, version: stored.version };
         if (!hasSameFields(stored, entry)) {
           assertVersion(stored, update.version);
@@ -99,7 +97,7 @@ export class TimetableWriter {
           await updateRecord(db, kind.table, id, update);
           recordChange(transaction, church, kind, id, 'update');
         }
-        return churchId;
+        return church.id;
       },
     );
   }
@@ -115,16 +113,25 @@ export class TimetableWriter {
       readStaffChurch,
       async transaction => {
         const { db } = transaction;
-        const stored = await getRecord(db, kind.table, id);
-        const churchId = await kind.getChurchId(db, stored);
-        const church = await getChurchInScope(db, actor, churchId);
+        const { stored, church } = await getEntryInScope(db, actor, kind, id);
         assertVersion(stored, version);
         await deleteRecord(db, kind.table, id);
         recordChange(transaction, church, kind, id, 'delete');
-        return churchId;
+        return church.id;
       },
     );
   }
+}
+
+async function getEntryInScope<Table extends VersionedTable>(
+  db: Database,
+  actor: Actor,
+  kind: EntryKind<Table>,
+  id: string,
+) {
+  const stored = await getRecord(db, kind.table, id);
+  const churchId = await kind.getChurchId(db, stored);
+  return { stored, church: await getChurchInScope(db, actor, churchId) };
 }
 
 function recordChange(

@@ -45,7 +45,7 @@ export function toCsv(rows: FileRow[]): string {
 }
 
 /** The editor of the only grouping, Saida, in an otherwise empty catalogue. */
-export class Workspace {
+class Workspace {
   actor!: Actor;
   groupingId!: string;
 
