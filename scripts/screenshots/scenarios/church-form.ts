@@ -77,6 +77,19 @@ export const scenarios: Scenario[] = [
     run: saveChurch,
   },
   {
+    name: 'signed-out-discard',
+    options: createAdminOptions(editScreen, {
+      'PUT /churches/{id}': createErrorReply(401, 'unauthenticated'),
+    }),
+    async run(context) {
+      const { page, t } = context;
+      await page.getByLabel(t('staff.nameEn')).fill('Saint Rafqa');
+      await saveChurch(context);
+      await page.getByText(t('auth.sessionEnded.title')).last().waitFor();
+      await pressButton(context, t('common.back'));
+    },
+  },
+  {
     name: 'forbidden',
     options: { ...editOptions, switches: { isForbidden: true } },
     run: saveChurch,

@@ -4,7 +4,8 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Group, Row, Sheet } from '../../components/ui';
+import { SessionSheet } from '../../components/staff/SessionSheet';
+import { Group, Row } from '../../components/ui';
 import { AssignGroupingForm } from './AssignGroupingForm';
 import type { ActionProps, BulkAction } from './bulkAction';
 import { CopyTimetableForm } from './CopyTimetableForm';
@@ -17,7 +18,7 @@ const ACTIONS = [
   { name: 'unpublish', icon: EyeOff },
 ] as const;
 
-/** One sheet holds the list of actions and then the chosen form, since iOS shows one modal at a time. */
+/** Lists the actions, and then shows the form of the chosen one. */
 export function ActionSheet({
   onClose,
   ...actionProps
@@ -25,8 +26,7 @@ export function ActionSheet({
   const { t } = useTranslation();
   const [action, setAction] = useState<BulkAction | null>(null);
   return (
-    <Sheet
-      isVisible
+    <SessionSheet
       title={t(action ? `bulk.actions.${action}.title` : 'bulk.actions.choose')}
       subtitle={t('bulk.actions.selected', {
         count: actionProps.churchIds.length,
@@ -50,6 +50,6 @@ export function ActionSheet({
       {(action === 'publish' || action === 'unpublish') && (
         <PublicationForm action={action} {...actionProps} />
       )}
-    </Sheet>
+    </SessionSheet>
   );
 }

@@ -1,7 +1,9 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StaffChurchSummary } from '../../api/types';
+import { indexById } from '../../catalogue/catalogue';
 import { getName, getTownName } from '../../catalogue/names';
+import { sortChurchesByName } from '../../catalogue/sortChurchesByName';
 import { SearchableChoiceSheet } from '../../components/staff/SearchableChoiceSheet';
 import { SelectField } from '../../components/ui';
 import { joinDetails } from '../../i18n/localizedText';
@@ -22,17 +24,18 @@ export function SourceChurchField({
   const { t } = useTranslation();
   const language = useLanguage();
   const [isOpen, setIsOpen] = useState(false);
-  const options = useMemo(() => {
-    const collator = new Intl.Collator(language);
-    return churches
-      .filter(church => church.hasTimes)
-      .map(church => ({
+  const options = useMemo(
+    () =>
+      sortChurchesByName(
+        { churches: indexById(churches.filter(church => church.hasTimes)) },
+        language,
+      ).map(church => ({
         value: church.id,
         label: getName(church, language),
         description: getTownName(church, language),
-      }))
-      .sort((first, second) => collator.compare(first.label, second.label));
-  }, [churches, language]);
+      })),
+    [churches, language],
+  );
   const selected = options.find(option => option.value === value);
   const label = t('bulk.actions.copy.source');
   return (

@@ -99,14 +99,12 @@ function ToolTile({
       onPress={onPress}
       style={styles.tile}
     >
-      <View>
-        <Icon glyph={icon} color="accent" />
-        {openCount > 0 && (
-          <View style={styles.badge}>
-            <Badge tone="danger" label={String(openCount)} />
-          </View>
-        )}
-      </View>
+      <Icon glyph={icon} color="accent" />
+      {openCount > 0 && (
+        <View style={styles.badge}>
+          <Badge tone="danger" label={String(openCount)} />
+        </View>
+      )}
       <Text variant="caption" weight="medium" color="accent" isCentered>
         {label}
       </Text>
@@ -119,16 +117,11 @@ const useStyles = createStyles(({ colors, isLargeText }) => ({
     flexGrow: 1,
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: isLargeText ? SPACING.xl : SPACING.xs,
+    paddingHorizontal: isLargeText ? SPACING.md : SPACING.xs,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.control,
     backgroundColor: colors.accentBackground,
   },
   // Out of the flow, so that the labels of all tiles line up.
-  badge: {
-    position: 'absolute',
-    start: '100%',
-    top: -SPACING.sm,
-    flexDirection: 'row',
-  },
+  badge: { position: 'absolute', top: SPACING.xxs, end: SPACING.xxs },
 }));

@@ -14,6 +14,7 @@ import {
   IconButton,
   Screen,
   Skeleton,
+  useBackButton,
 } from '../../components/ui';
 import { useIsOnline } from '../../connectivity/connectivityStore';
 import { isImportable } from './importReport';
@@ -28,6 +29,8 @@ export function SpreadsheetScreen(): ReactNode {
   const { t } = useTranslation();
   const flow = useSpreadsheetImport();
   const { fileName } = flow;
+  const canCloseFile = fileName !== null && !flow.write.isPending;
+  useBackButton(canCloseFile, flow.reset);
   return (
     <Screen
       // Each page starts scrolled to its top.
@@ -35,8 +38,7 @@ export function SpreadsheetScreen(): ReactNode {
       title={t('bulk.spreadsheet.title')}
       subtitle={fileName ?? undefined}
       headerAction={
-        fileName !== null &&
-        !flow.write.isPending && (
+        canCloseFile && (
           <IconButton
             glyph={X}
             label={t('bulk.spreadsheet.closeFile')}

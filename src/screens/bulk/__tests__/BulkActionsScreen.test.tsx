@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildCopyPreview } from '../../../../dev/fake-server/bulkFixtures';
 import {
   createErrorReply,
@@ -7,16 +7,10 @@ import {
 import { STAFF_READ_ROUTES } from '../../../../dev/fake-server/staffFixtures';
 import { createStaffOptions } from '../../../../dev/fake-server/staffOptions';
 import { renderApp } from '../../../../test/renderApp';
+import { pressControl } from '../../../../test/staffScreens';
 
 const PREVIEW_ROUTE = 'POST /staff/bulk/preview-timetable-copy';
 const COPY_ROUTE = 'POST /staff/bulk/copy-timetable';
-
-async function pressControl(
-  role: 'button' | 'checkbox' | 'radio',
-  name: string | RegExp,
-): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function openScreen(overrides: RouteTable = {}) {
   const routes = {
@@ -37,35 +31,35 @@ async function openScreen(overrides: RouteTable = {}) {
 }
 
 async function chooseAction(name: string): Promise<void> {
-  await pressControl('checkbox', /Saint Elias/);
-  await pressControl('button', 'Choose an action');
-  await pressControl('button', name);
+  await pressControl(/Saint Elias/, 'checkbox');
+  await pressControl('Choose an action');
+  await pressControl(name);
 }
 
 async function previewReplacement(): Promise<void> {
   await chooseAction('Copy a timetable');
-  await pressControl('radio', 'Replace');
-  await pressControl('button', /Copy from/);
-  await pressControl('radio', /Saint George/);
+  await pressControl('Replace', 'radio');
+  await pressControl(/Copy from/);
+  await pressControl(/Saint George/, 'radio');
   await screen.findByText('Times to delete');
 }
 
 it('selects only the churches of the chosen town', async () => {
   await openScreen();
-  await pressControl('button', 'Town');
-  await pressControl('radio', 'Saida');
+  await pressControl('Town');
+  await pressControl('Saida', 'radio');
 
-  await pressControl('checkbox', /Select all/);
+  await pressControl(/Select all/, 'checkbox');
 
   expect(screen.getByText('1 church selected')).toBeOnTheScreen();
 });
 
 it('says when the filter hides selected churches', async () => {
   await openScreen();
-  await pressControl('checkbox', /Select all/);
+  await pressControl(/Select all/, 'checkbox');
 
-  await pressControl('button', 'Town');
-  await pressControl('radio', 'Saida');
+  await pressControl('Town');
+  await pressControl('Saida', 'radio');
 
   expect(
     screen.getByText('Also selected, outside this filter: 3'),
@@ -79,7 +73,7 @@ it.each([
   const { getLastBody } = await openScreen();
   await chooseAction(action);
 
-  await pressControl('button', `${action} now`);
+  await pressControl(`${action} now`);
 
   await screen.findByText('1 church changed');
   expect(getLastBody('set-published')).toEqual({
@@ -91,10 +85,10 @@ it.each([
 it('moves the selection to a grouping', async () => {
   const { getLastBody } = await openScreen();
   await chooseAction('Move to a grouping');
-  await pressControl('button', /^Grouping.+Choose/);
-  await pressControl('radio', /Sarba/);
+  await pressControl(/^Grouping.+Choose/);
+  await pressControl(/Sarba/, 'radio');
 
-  await pressControl('button', 'Move');
+  await pressControl('Move');
 
   await screen.findByText('1 church changed');
   expect(getLastBody('assign-grouping')).toEqual({
@@ -115,7 +109,7 @@ it('confirms a copy with the digest of its preview', async () => {
   const { getLastBody } = await openScreen();
   await previewReplacement();
 
-  await pressControl('button', 'Delete and replace');
+  await pressControl('Delete and replace');
 
   await screen.findByText('1 church changed');
   expect(getLastBody('copy-timetable')).toEqual({
@@ -135,7 +129,7 @@ it('shows a new preview when the times changed meanwhile', async () => {
     body: buildCopyPreview({ deletedRuleCount: 17 }),
   };
 
-  await pressControl('button', 'Delete and replace');
+  await pressControl('Delete and replace');
 
   await screen.findByText(/nothing was copied/);
   expect(screen.getByText('17')).toBeOnTheScreen();
@@ -146,15 +140,33 @@ it('keeps the selection after a refusal', async () => {
   await chooseAction('Publish');
   app.fakeServer.switches.isForbidden = true;
 
-  await pressControl('button', 'Publish now');
+  await pressControl('Publish now');
 
   await screen.findByText('No permission for this grouping');
   expect(screen.getAllByText('1 church selected')).not.toHaveLength(0);
 });
 
+it('leaves sign-in uncovered when the session ends', async () => {
+  const { app } = await openScreen();
+  await chooseAction('Publish');
+  app.fakeServer.routes['POST /staff/bulk/{action}'] = createErrorReply(
+    401,
+    'unauthenticated',
+  );
+
+  await pressControl('Publish now');
+
+  await screen.findByText('You have been signed out', {
+    includeHiddenElements: true,
+  });
+  expect(
+    screen.queryByText('Publish now', { includeHiddenElements: true }),
+  ).toBeNull();
+});
+
 it('disables the actions while offline', async () => {
   const { app } = await openScreen();
-  await pressControl('checkbox', /Saint Elias/);
+  await pressControl(/Saint Elias/, 'checkbox');
 
   await app.setConnected(false);
 

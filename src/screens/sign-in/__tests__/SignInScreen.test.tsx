@@ -1,9 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import {
   createErrorReply,
   type RouteTable,
 } from '../../../../dev/fake-server/routeTable';
+import { spyOnBackButton } from '../../../../test/androidBackButton';
 import { renderApp } from '../../../../test/renderApp';
 import {
   fillField,
@@ -128,13 +128,11 @@ test('a code that arrived earlier needs no new request', async () => {
 test('Android’s back button returns from the code to the address', async () => {
   await openSignIn();
   await screen.findByLabelText('E-mail address');
-  jest.replaceProperty(Platform, 'OS', 'android');
-  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const pressBack = spyOnBackButton();
   await requestCode();
   await screen.findByLabelText('6-digit code');
 
-  const [[, pressBack]] = addListener.mock.calls;
-  await act(async () => pressBack({ type: 'hardwareBackPress', timeStamp: 0 }));
+  await pressBack();
 
   expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(
     'rita@naqous.test',

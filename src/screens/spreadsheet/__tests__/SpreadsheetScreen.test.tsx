@@ -1,12 +1,14 @@
 import { MAX_SPREADSHEET_BYTES } from '@naqous/domain';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   buildImportIssue,
   buildImportReport,
 } from '../../../../dev/fake-server/bulkFixtures';
 import { createErrorReply } from '../../../../dev/fake-server/routeTable';
 import { createStaffOptions } from '../../../../dev/fake-server/staffOptions';
+import { spyOnBackButton } from '../../../../test/androidBackButton';
 import { renderApp } from '../../../../test/renderApp';
+import { pressControl } from '../../../../test/staffScreens';
 
 const IMPORT_ROUTE = 'POST /staff/spreadsheets/import';
 const FILE = { name: 'parishes.csv', base64: btoa('Name,Town') };
@@ -16,10 +18,7 @@ const SERVER_FILE = {
   base64: 'TmFtZQ==',
 };
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
+afterEach(() => jest.restoreAllMocks());
 
 async function openScreen(report = buildImportReport()) {
   const routes = {
@@ -39,7 +38,7 @@ async function openScreen(report = buildImportReport()) {
   return {
     app,
     listRequests,
-    pickFile: () => pressButton('Choose a file to import'),
+    pickFile: () => pressControl('Choose a file to import'),
   };
 }
 
@@ -49,7 +48,7 @@ it.each([
 ])('%s shares the file of %s', async (name, path) => {
   const { app, listRequests } = await openScreen();
 
-  await pressButton(name);
+  await pressControl(name);
 
   await waitFor(() =>
     expect(app.standIns.share.sharedFiles).toEqual([SERVER_FILE]),
@@ -66,7 +65,7 @@ it('shows a failed download', async () => {
     'service_unavailable',
   );
 
-  await pressButton(/Empty template/);
+  await pressControl(/Empty template/);
 
   expect(await screen.findByText(/The server is busy/)).toBeOnTheScreen();
 });
@@ -92,7 +91,7 @@ it('imports the checked file on confirmation', async () => {
     body: buildImportReport({ isApplied: true }),
   };
 
-  await pressButton('Import');
+  await pressControl('Import');
 
   expect(await screen.findByText('Your file was imported')).toBeOnTheScreen();
   expect(listRequests()[1].body).toMatchObject({
@@ -137,7 +136,7 @@ it('shows an error that arose after the dry run', async () => {
     }),
   };
 
-  await pressButton('Import');
+  await pressControl('Import');
 
   expect(
     await screen.findByText(/changed after the file was exported/),
@@ -151,7 +150,7 @@ it('reveals the rest of a long list on request', async () => {
   const { pickFile } = await openScreen(buildImportReport({ errors }));
   await pickFile();
 
-  await pressButton('Show more');
+  await pressControl('Show more');
 
   expect(screen.getByText(/Row 21/)).toBeOnTheScreen();
 });
@@ -178,7 +177,7 @@ it('checks the same file again after a failure', async () => {
   await screen.findByText('The file was not checked');
   app.fakeServer.routes[IMPORT_ROUTE] = { body: buildImportReport() };
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByText('Ready to import')).toBeOnTheScreen();
 });
@@ -192,4 +191,15 @@ it('disables the import while offline', async () => {
 
   expect(screen.getByText('Connect to save')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
+});
+
+it('closes the file, not the screen, on Android’s back button', async () => {
+  const { pickFile } = await openScreen();
+  const pressBack = spyOnBackButton();
+  await pickFile();
+  await screen.findByText('Ready to import');
+
+  await pressBack();
+
+  expect(screen.getByText('How importing works')).toBeOnTheScreen();
 });
