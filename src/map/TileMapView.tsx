@@ -95,7 +95,7 @@ function MeasuredTileMap({
     <>
       <View
         testID="map-surface"
-        style={styles.surface}
+        style={[styles.surface, LEFT_TO_RIGHT]}
         {...(isInteractive && gestureHandlers)}
       >
         <MapScene
@@ -130,7 +130,10 @@ export function TileMapView(props: TileMapViewProps): ReactElement {
   );
 }
 
+/** Geography is not mirrored in Arabic. */
+const LEFT_TO_RIGHT = { direction: 'ltr' } as const;
+
 const styles = StyleSheet.create({
-  // Geography is not mirrored in Arabic. The z-index keeps the selected pin below the controls.
-  surface: { flex: 1, direction: 'ltr', zIndex: 0 },
+  // The z-index keeps the selected pin below the controls.
+  surface: { flex: 1, zIndex: 0 },
 });
