@@ -40,7 +40,7 @@ async function listChurchIds(): Promise<string[]> {
   return [...(await createSyncedClient(server.url)).churches.keys()];
 }
 
-function postChurch(body = buildChurchBody(editor.groupingId)) {
+function postChurch(body: object = buildChurchBody(editor.groupingId)) {
   return editor.api.post('/churches').send(body);
 }
 
@@ -72,18 +72,29 @@ it('serves acknowledged writes again once the database is back', async () => {
   expect(await listChurchIds()).toEqual([editor.churchId]);
 });
 
-it('stores nothing of a write whose connection is lost, and accepts its retry', async () => {
-  const church = buildChurchBody(editor.groupingId);
+async function disconnectDuringWrite(church: object): Promise<void> {
   const lock = await lockChangeLog(database.url);
   const interruptedWrite = postChurch(church).then(response => response.status);
   await lock.waitForBlockedWrite();
-
   await proxy.stop();
   await lock.release();
   await proxy.start();
-
   expect(await interruptedWrite).toBe(503);
+}
+
+it('stores nothing of a write whose connection is lost', async () => {
+  const church = buildChurchBody(editor.groupingId);
+
+  await disconnectDuringWrite(church);
+
   expect(await listChurchIds()).not.toContain(church.id);
+});
+
+it('accepts the retry of a write whose connection was lost', async () => {
+  const church = buildChurchBody(editor.groupingId);
+
+  await disconnectDuringWrite(church);
+
   await postChurch(church).expect(201);
 });
 
@@ -98,7 +109,7 @@ it('keeps its whole pool when connections are lost at BEGIN', async () => {
   await postChurch().expect(201);
 });
 
-it('gives up on a database that stops answering, and recovers', async () => {
+it('recovers from a database that stopped answering', async () => {
   proxy.isDroppingBytes = true;
   await server.visitor.get('/catalogue').expect(503);
 
@@ -109,14 +120,21 @@ it('gives up on a database that stops answering, and recovers', async () => {
   });
 });
 
-it('cancels a statement that exceeds the timeout, and logs none of its parameters', async () => {
+async function postChurchUntilTimeout(nameEn: string): Promise<number> {
   const lock = await lockChangeLog(database.url);
-
-  const response = await postChurch(
-    buildChurchBody(editor.groupingId, { nameEn: 'Saint Doumit' }),
+  const { status } = await postChurch(
+    buildChurchBody(editor.groupingId, { nameEn }),
   );
   await lock.release();
+  return status;
+}
 
-  expect(response.status).toBe(503);
+it('answers 503 when a statement exceeds the timeout', async () => {
+  expect(await postChurchUntilTimeout('Saint Doumit')).toBe(503);
+});
+
+it('logs no parameter of a statement that failed', async () => {
+  await postChurchUntilTimeout('Saint Doumit');
+
   expect(server.logLines.join()).not.toContain('Doumit');
 });

@@ -11,17 +11,17 @@ import { lockChangeLog } from '../support/table-lock.js';
 import { setUpTestServer } from '../support/test-server.js';
 
 /** A second instance on the same database, which outlives each signal. */
-const survivor = setUpTestServer();
+const otherInstance = setUpTestServer();
 let serverProcess: ServerProcess;
 let token: string;
 let groupingId: string;
 
 beforeEach(async () => {
   serverProcess = await startServerProcess(
-    createTestEnvironment(survivor.databaseUrl, survivor.mailbox.url),
+    createTestEnvironment(otherInstance.databaseUrl, otherInstance.mailbox.url),
   );
-  ({ token } = await survivor.signIn());
-  groupingId = (await insertGrouping(survivor.db)).id;
+  ({ token } = await otherInstance.signIn());
+  groupingId = (await insertGrouping(otherInstance.db)).id;
 });
 
 afterEach(() => serverProcess.stop('SIGKILL'));
@@ -39,7 +39,7 @@ function postChurch(url: string, church: object): Promise<Response | null> {
 }
 
 async function isPublished(churchId: string): Promise<boolean> {
-  return (await createSyncedClient(survivor.url)).churches.has(churchId);
+  return (await createSyncedClient(otherInstance.url)).churches.has(churchId);
 }
 
 it('keeps a write acknowledged just before SIGKILL', async () => {
@@ -51,22 +51,33 @@ it('keeps a write acknowledged just before SIGKILL', async () => {
   expect(await isPublished(church.id)).toBe(true);
 });
 
-it('stores nothing of a write cut by SIGKILL, and accepts its retry', async () => {
-  const church = buildChurchBody(groupingId);
-  const lock = await lockChangeLog(survivor.databaseUrl);
+async function killDuringWrite(church: object): Promise<void> {
+  const lock = await lockChangeLog(otherInstance.databaseUrl);
   const write = postChurch(serverProcess.url, church);
   await lock.waitForBlockedWrite();
-
   await serverProcess.stop('SIGKILL');
   await lock.release();
-
   expect(await write).toBeNull();
+}
+
+it('stores nothing of a write cut by SIGKILL', async () => {
+  const church = buildChurchBody(groupingId);
+
+  await killDuringWrite(church);
+
   expect(await isPublished(church.id)).toBe(false);
-  expect((await postChurch(survivor.url, church))?.status).toBe(201);
+});
+
+it('accepts the retry of a write cut by SIGKILL', async () => {
+  const church = buildChurchBody(groupingId);
+
+  await killDuringWrite(church);
+
+  expect((await postChurch(otherInstance.url, church))?.status).toBe(201);
 });
 
 it('finishes a write in progress after SIGTERM, then exits', async () => {
-  const lock = await lockChangeLog(survivor.databaseUrl);
+  const lock = await lockChangeLog(otherInstance.databaseUrl);
   const write = postChurch(serverProcess.url, buildChurchBody(groupingId));
   await lock.waitForBlockedWrite();
 
@@ -86,7 +97,7 @@ it('finishes a write in progress after SIGTERM, then exits', async () => {
 });
 
 it("does not serve a cached page after another instance's write", async () => {
-  await createSyncedClient(survivor.url);
+  await createSyncedClient(otherInstance.url);
   const church = buildChurchBody(groupingId);
 
   await postChurch(serverProcess.url, church);
