@@ -1,4 +1,7 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
+
+// With the default timer, a conflict notice would render before the record that it refetched.
+notifyManager.setScheduler(callback => Promise.resolve().then(callback));
 
 /**
  * Requests always run and fail visibly: a paused or automatically repeated
