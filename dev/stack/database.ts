@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { userInfo } from 'node:os';
-import { Client, escapeIdentifier } from 'pg';
+import { Client, escapeIdentifier, escapeLiteral } from 'pg';
 import { SetupError } from './SetupError';
 
 const CONNECTION_TIMEOUT_MS = 5_000;
@@ -66,12 +66,16 @@ export async function createTemporaryDatabase(): Promise<{
   const name = `naqous_e2e_${randomBytes(6).toString('hex')}`;
   const url = replaceDatabaseName(getDatabaseUrl(), name);
   await ensureDatabase(url);
-  return {
-    url,
-    drop: () =>
-      runStatement(
-        replaceDatabaseName(url, 'postgres'),
-        `DROP DATABASE ${escapeIdentifier(name)} WITH (FORCE)`,
-      ),
-  };
+  return { url, drop: () => dropDatabase(url, name) };
+}
+
+/** `WITH (FORCE)` fails for an ordinary role while autovacuum is connected. */
+async function dropDatabase(url: string, name: string): Promise<void> {
+  const maintenanceUrl = replaceDatabaseName(url, 'postgres');
+  await runStatement(
+    maintenanceUrl,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = ${escapeLiteral(name)} AND usename = current_user`,
+  );
+  await runStatement(maintenanceUrl, `DROP DATABASE ${escapeIdentifier(name)}`);
 }

@@ -7,7 +7,6 @@ export { ChoiceRow } from './ChoiceRow';
 export { ChoiceSheet, MultiChoiceSheet, type Choice } from './ChoiceSheet';
 export { Dialog } from './Dialog';
 export { DiscardGuard } from './DiscardGuard';
-export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
 export { Field } from './Field';
 export { FormTextField } from './FormTextField';
