@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../api/types';
-import { Badge, Row, Stack, Text } from '../../components/ui';
-import { joinDetails } from '../../i18n/localizedText';
+import { Badge, Row, Stack, Text, useJoinDetails } from '../../components/ui';
 import { SPACING } from '../../theme/tokens';
 import { isolateText } from './isolateText';
 
@@ -15,6 +14,7 @@ interface IssueRowProps {
 
 export function IssueRow({ issue, tone }: IssueRowProps): ReactNode {
   const { t } = useTranslation();
+  const joinDetails = useJoinDetails();
   const { code, row, column, columnLetter, value, detail } = issue;
   const location = joinDetails([
     row === null ? t('bulk.report.wholeFile') : t('bulk.report.row', { row }),
