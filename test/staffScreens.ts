@@ -1,4 +1,3 @@
-import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { FakeRequest, RouteTable } from '../dev/fake-server/routeTable';
 import { STAFF_READ_ROUTES } from '../dev/fake-server/staffFixtures';
@@ -9,9 +8,6 @@ import type {
 } from '../dev/simulator/launchOptions';
 import type { StaffUser } from '../src/api/types';
 import { renderApp, type RenderedApp } from './renderApp';
-
-// Queries notify their screens from a timer, which would run outside `act`.
-notifyManager.setNotifyFunction(act);
 
 interface StaffScreenOptions extends LaunchOptions {
   /** Defaults to an admin. */
