@@ -57,7 +57,8 @@ export class AccessGuard implements CanActivate {
     }
   }
 
-  private async getActor(token: string): Promise<Actor> {
+  /** Throws `unauthenticated` unless `token` belongs to an active session. */
+  async getActor(token: string): Promise<Actor> {
     const actor = token && (await this.sessions.findActor(token));
     if (!actor) {
       throw new ApiError(

@@ -15,8 +15,9 @@ import { SessionsRepository } from './sessions.repository.js';
   ],
   providers: [
     SessionsRepository,
+    AccessGuard,
     { provide: APP_GUARD, useClass: ThrottlerGuard },
-    { provide: APP_GUARD, useClass: AccessGuard },
+    { provide: APP_GUARD, useExisting: AccessGuard },
   ],
   exports: [SessionsRepository],
 })

@@ -1,5 +1,7 @@
 import { RouteConfig } from '@nestjs/platform-fastify';
 import type { FastifyInstance } from 'fastify';
+import type { AccessGuard } from '../access/access.guard.js';
+import { getBearerToken } from '../access/tokens.js';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -7,7 +9,7 @@ declare module 'fastify' {
   }
 }
 
-/** Replaces the default body limit for one route. */
+/** Replaces the default body limit for one staff route. */
 export const BodyLimit = (bodyLimitBytes: number): MethodDecorator =>
   RouteConfig({ bodyLimitBytes });
 
@@ -16,6 +18,18 @@ export function registerBodyLimits(fastify: FastifyInstance): void {
   fastify.addHook('onRoute', route => {
     if (route.config?.bodyLimitBytes) {
       route.bodyLimit = route.config.bodyLimitBytes;
+    }
+  });
+}
+
+/** Guards run after the body is parsed, which is too late for a large one. */
+export function registerEarlyAuthentication(
+  fastify: FastifyInstance,
+  guard: AccessGuard,
+): void {
+  fastify.addHook('preParsing', async request => {
+    if (request.routeOptions.config.bodyLimitBytes) {
+      await guard.getActor(getBearerToken(request));
     }
   });
 }

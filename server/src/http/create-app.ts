@@ -10,10 +10,14 @@ import {
   type NestFastifyApplication,
 } from '@nestjs/platform-fastify';
 import type { FastifyReply } from 'fastify';
+import { AccessGuard } from '../access/access.guard.js';
 import { ApiErrorFilter } from '../errors/api-error.filter.js';
 import type { Settings } from '../settings/settings.js';
 import { createValidationPipe } from '../validation/validation.pipe.js';
-import { registerBodyLimits } from './body-limit.js';
+import {
+  registerBodyLimits,
+  registerEarlyAuthentication,
+} from './body-limit.js';
 import { registerCacheControl } from './cache-control.js';
 import { COMPRESSION_OPTIONS } from './compression.js';
 import { registerDraining } from './draining.js';
@@ -48,6 +52,7 @@ export async function createApp(
     adapter,
     { logger, abortOnError: false },
   );
+  registerEarlyAuthentication(adapter.getInstance(), app.get(AccessGuard));
   app.useSecurityHeaders();
   if (settings.corsOrigins.length > 0) {
     app.enableCors({

@@ -16,6 +16,10 @@ describe('a request', () => {
     });
   });
 
+  it('to an unknown route gets 404', async () => {
+    await server.visitor.post('/unknown').send({}).expect(404);
+  });
+
   it('over the body limit gets 413', async () => {
     const response = await server.visitor
       .post('/reports')
@@ -25,6 +29,15 @@ describe('a request', () => {
       413,
       'payload_too_large',
     ]);
+  });
+
+  it('to an upload route with no session is refused before its body is parsed', async () => {
+    const response = await server.visitor
+      .post('/staff/spreadsheets/import')
+      .type('json')
+      .send('{');
+
+    expect(response.body.code).toBe('unauthenticated');
   });
 
   it('with broken JSON is quoted in neither the reply nor the log', async () => {
