@@ -31,7 +31,6 @@ module.exports = {
     },
     {
       files: ['src/**', 'domain/src/**', 'server/src/**'],
-      excludedFiles: ['**/__tests__/**'],
       rules: {
         '@typescript-eslint/explicit-module-boundary-types': 'error',
         'import/no-restricted-paths': [

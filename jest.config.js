@@ -3,7 +3,7 @@ const preset = require('@react-native/jest-preset');
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: [
-    '<rootDir>/src',
+    '<rootDir>/test',
     '<rootDir>/domain',
     '<rootDir>/dev',
     '<rootDir>/scripts',
@@ -14,6 +14,6 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!(@react-native[^/]*|react-native[^/]*|@react-navigation|lucide-react-native|standard-navigation)/)',
   ],
-  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   testTimeout: 60_000,
 };

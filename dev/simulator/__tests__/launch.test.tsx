@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { navigationRef } from '../../../src/navigation/navigationRef';
-import { renderApp } from '../../../test/renderApp';
+import { renderApp } from '../../../test/support/renderApp';
 
 test('the app downloads the catalogue at launch', async () => {
   const { fakeServer } = await renderApp();

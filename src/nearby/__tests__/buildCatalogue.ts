@@ -1,9 +1,0 @@
-import type { ChurchInput } from '../../../dev/fake-server/builders';
-import { createFakeCatalogue } from '../../../dev/fake-server/createFakeCatalogue';
-import type { LocalCatalogue } from '../../catalogue/catalogue';
-import { applyPages } from '../../catalogue/replica';
-
-export function buildCatalogue(churches: ChurchInput[]): LocalCatalogue {
-  const snapshot = createFakeCatalogue({ churches }).getChanges(null);
-  return applyPages(null, [snapshot]).catalogue;
-}
