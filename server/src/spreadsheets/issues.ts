@@ -6,6 +6,8 @@ export const ISSUE_MESSAGES = {
   not_utf8: 'The file is not UTF-8; save it as "CSV UTF-8" or .xlsx.',
   unreadable_workbook:
     'The workbook is damaged, password-protected or not .xlsx; save it as .xlsx.',
+  formula_error:
+    'Cell {detail} has a formula error; correct it or type the value.',
   unbalanced_quotes: 'A quotation mark is unbalanced; close or remove it.',
   header_missing:
     "No header row names a church column; copy the template's first row.",

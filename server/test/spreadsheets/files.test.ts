@@ -1,5 +1,5 @@
 import { MAX_SPREADSHEET_BYTES } from '@naqous/domain';
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
 import { writeXlsx } from '../../src/spreadsheets/files/xlsx.js';
@@ -124,6 +124,22 @@ it.each<
     'a truncated workbook',
     'unreadable_workbook',
     () => Buffer.from('504b0304', 'hex'),
+  ],
+  [
+    'a cell with a formula error',
+    'formula_error',
+    async () => {
+      const table = [HEADER.split(','), ROW.split(',')];
+      const parts = unzipSync(
+        await writeXlsx([{ name: 'Churches', table }], 'en'),
+      );
+      const sheetName = 'xl/worksheets/sheet1.xml';
+      const sheet = strFromU8(parts[sheetName]).replace(
+        /<c r="D2".*?<\/c>/,
+        '<c r="D2" t="e"><v>#N/A</v></c>',
+      );
+      return Buffer.from(zipSync({ ...parts, [sheetName]: strToU8(sheet) }));
+    },
   ],
   [
     'two sheets of churches',

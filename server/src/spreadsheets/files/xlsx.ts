@@ -1,4 +1,4 @@
-import { unzipSync } from 'fflate';
+import { strFromU8, unzipSync } from 'fflate';
 // This entry point inflates each part into a buffer of its declared size, so the sum of those sizes is a true bound.
 import readWorkbook from 'read-excel-file/universal';
 import writeWorkbook from 'write-excel-file/node';
@@ -12,6 +12,7 @@ const LAST_EPOCH_YEAR = 1904;
 const COLUMN_WIDTH_RANGE = { min: 14, max: 70 };
 const WIDTH_SAMPLE_ROW_COUNT = 200;
 const TEXT_FORMAT = '@';
+const ERROR_CELL_PATTERN = /<c\s[^<>]*?\bt="e"[^<>]*>/;
 
 function getDecompressedSize(bytes: Uint8Array): number {
   let byteCount = 0;
@@ -22,6 +23,20 @@ function getDecompressedSize(bytes: Uint8Array): number {
     },
   });
   return byteCount;
+}
+
+/** The reader gives such a cell as empty, which would clear the stored value. */
+function assertNoFormulaError(bytes: Uint8Array): void {
+  const worksheets = unzipSync(bytes, {
+    filter: part => part.name.startsWith('xl/worksheets/'),
+  });
+  for (const worksheet of Object.values(worksheets)) {
+    const cellTag = ERROR_CELL_PATTERN.exec(strFromU8(worksheet))?.[0];
+    if (cellTag) {
+      const reference = /\sr="(\w+)"/.exec(cellTag)?.[1];
+      throw new FileError('formula_error', { detail: reference });
+    }
+  }
 }
 
 function toCellText(value: unknown): string {
@@ -39,6 +54,7 @@ export async function readXlsx(bytes: Uint8Array): Promise<NamedTable[]> {
     if (getDecompressedSize(bytes) > MAX_DECOMPRESSED_BYTES) {
       throw new FileError('file_too_large');
     }
+    assertNoFormulaError(bytes);
     const sheets = await readWorkbook(new Uint8Array(bytes).buffer);
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
