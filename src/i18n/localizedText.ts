@@ -20,3 +20,8 @@ export function joinDetails(
 ): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Keeps a short phrase, such as a countdown, on one line. */
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}

@@ -26,7 +26,11 @@ export const scenarios: Scenario[] = [
   {
     name: 'real-server',
     options: { server: 'real' },
-    run: ({ page }) => page.getByTestId('church-row').nth(2).click(),
+    async run({ page, t }) {
+      // The rows are sorted again when their routes arrive.
+      await page.getByText(t('church.traffic.typical', { time: '' })).waitFor();
+      await page.getByTestId('church-row').nth(2).click();
+    },
   },
   { name: 'no-times', options: createOptions('saint-michael-zouk') },
   { name: 'no-contacts', options: createOptions('saint-nicholas-jounieh') },

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { isolateForeignText } from '../../i18n/isolateForeignText';
-import { joinDetails } from '../../i18n/localizedText';
+import { joinDetails, preventLineBreaks } from '../../i18n/localizedText';
 import { capitalizeFirstLetter } from '../../schedule/dateText';
 import type { Occurrence } from '../../schedule/occurrence';
 import {
@@ -41,7 +41,8 @@ function formatDetails(
       formatNight(occurrence, text),
       serviceLanguage && text.formatServiceLanguage(serviceLanguage),
       formatPreviousTime(occurrence, text) ?? text.formatDuration(durationMin),
-      isCurrent && text.formatInlineRelativeStart(occurrence, now),
+      isCurrent &&
+        preventLineBreaks(text.formatInlineRelativeStart(occurrence, now)),
     ]),
   );
 }

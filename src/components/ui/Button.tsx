@@ -39,7 +39,7 @@ export function Button({
   isBusy = false,
   style,
 }: ButtonProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { background, content } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -50,7 +50,7 @@ export function Button({
       style={[styles.button, { backgroundColor: colors[background] }, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {icon && !isBusy && <Icon glyph={icon} color={content} />}
+      {icon && !isBusy && !isLargeText && <Icon glyph={icon} color={content} />}
       <Text weight="semibold" color={content} isCentered style={styles.label}>
         {label}
       </Text>

@@ -8,7 +8,12 @@ import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
-  options: { value: Value; label: string; icon?: IconGlyph }[];
+  options: {
+    value: Value;
+    label: string;
+    icon?: IconGlyph;
+    isIconDirectional?: boolean;
+  }[];
   value: Value;
   onChange(value: Value): void;
   style?: StyleProp<ViewStyle>;
@@ -41,7 +46,12 @@ export function SegmentedControl<Value extends string>({
             style={[styles.segment, isSelected && styles.selected]}
           >
             {option.icon && (
-              <Icon glyph={option.icon} size="small" color={color} />
+              <Icon
+                glyph={option.icon}
+                isDirectional={option.isIconDirectional}
+                size="small"
+                color={color}
+              />
             )}
             <Text
               variant="caption"

@@ -91,10 +91,11 @@ const useStyles = createStyles(({ colors }) => ({
     paddingStart: GUTTER,
     paddingEnd: SPACING.xs,
     paddingTop: SPACING.md,
-    paddingBottom: SPACING.sm,
+    paddingBottom: SPACING.xs,
   },
   titles: { flex: 1, paddingVertical: SPACING.xs },
   content: {
+    paddingTop: SPACING.xs,
     gap: SPACING.lg,
     paddingHorizontal: GUTTER,
     paddingBottom: SPACING.lg,

@@ -1,7 +1,7 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import FolderInput from 'lucide-react-native/icons/folder-input';
+import Network from 'lucide-react-native/icons/network';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SessionSheet } from '../../components/staff/SessionSheet';
@@ -12,7 +12,7 @@ import { CopyTimetableForm } from './CopyTimetableForm';
 import { PublicationForm } from './PublicationForm';
 
 const ACTIONS = [
-  { name: 'assign', icon: FolderInput },
+  { name: 'assign', icon: Network },
   { name: 'copy', icon: CalendarPlus },
   { name: 'publish', icon: Eye },
   { name: 'unpublish', icon: EyeOff },

@@ -7,6 +7,7 @@ import { toMapPin } from '../../components/church/toMapPin';
 import { Badge } from '../../components/ui';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useServices } from '../../platform/services';
+import { useTheme } from '../../theme/theme';
 import { GUTTER, SPACING } from '../../theme/tokens';
 import { VISITOR_SIZE } from '../../theme/visitorSizes';
 
@@ -14,6 +15,7 @@ export function MapHeader({ church }: { church: Church }): ReactNode {
   const { t } = useTranslation();
   const { MapView } = useServices();
   const language = useLanguage();
+  const { isLargeText } = useTheme();
   const { top } = useSafeAreaInsets();
   const pins = useMemo(
     () => [toMapPin(church, language, t)],
@@ -30,7 +32,7 @@ export function MapHeader({ church }: { church: Church }): ReactNode {
         style={{ height: top + VISITOR_SIZE.detailMap }}
       />
       {church.positionAccuracy === 'approximate' && (
-        <View style={styles.badge}>
+        <View style={isLargeText ? styles.badgeUnderMap : styles.badge}>
           <Badge label={t('church.approximate.label')} />
         </View>
       )}
@@ -40,4 +42,9 @@ export function MapHeader({ church }: { church: Church }): ReactNode {
 
 const styles = StyleSheet.create({
   badge: { position: 'absolute', start: GUTTER, bottom: SPACING.xl },
+  badgeUnderMap: {
+    alignItems: 'flex-start',
+    paddingHorizontal: GUTTER,
+    paddingTop: SPACING.md,
+  },
 });

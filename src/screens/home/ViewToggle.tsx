@@ -17,7 +17,12 @@ export function ViewToggle(props: ViewToggleProps): ReactNode {
     <SegmentedControl
       accessibilityLabel={t('home.view.label')}
       options={[
-        { value: 'list', label: t('home.view.list'), icon: List },
+        {
+          value: 'list',
+          label: t('home.view.list'),
+          icon: List,
+          isIconDirectional: true,
+        },
         { value: 'map', label: t('home.view.map'), icon: MapIcon },
       ]}
       {...props}
