@@ -28,7 +28,7 @@ export const scenarios: Scenario[] = [
     options: { server: 'real' },
     async run({ page, t }) {
       // The rows are sorted again when their routes arrive.
-      await page.getByText(t('church.traffic.typical', { time: '' })).waitFor();
+      await page.getByText(t('church.travel.typical', { time: '' })).waitFor();
       await page.getByTestId('church-row').nth(2).click();
     },
   },

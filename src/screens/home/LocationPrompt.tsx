@@ -76,7 +76,7 @@ export function LocationPrompt(): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isLargeText }) => ({
   content: { flexGrow: 1, backgroundColor: colors.background },
   reasons: {
     gap: SPACING.lg,
@@ -84,7 +84,11 @@ const useStyles = createStyles(({ colors }) => ({
     paddingTop: SPACING.xl,
     paddingBottom: SPACING.lg,
   },
-  reason: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  reason: {
+    flexDirection: 'row',
+    alignItems: isLargeText ? 'flex-start' : 'center',
+    gap: SPACING.md,
+  },
   disc: {
     width: SIZE.touchTarget,
     height: SIZE.touchTarget,
@@ -98,6 +102,8 @@ const useStyles = createStyles(({ colors }) => ({
     gap: SPACING.xs,
     paddingHorizontal: GUTTER,
     paddingVertical: SPACING.sm,
+    borderTopWidth: isLargeText ? SIZE.border : 0,
+    borderTopColor: colors.divider,
     backgroundColor: colors.background,
   },
 }));
