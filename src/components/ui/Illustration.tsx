@@ -8,7 +8,7 @@ import { Icon, type IconGlyph } from './Icon';
 const RIDGE_PATH = 'M0 112 L28 84 L44 96 L70 72 L100 98 L128 78 L168 112 Z';
 const HILL_PATH = 'M6 114 Q46 96 86 104 T162 114 Z';
 const CHURCH_PATH =
-  'M122 110 V98 L131 92 L139 97 V88 L143 82 V79 H141 V77.6 H143 V75 H144.4 V77.6 H146.4 V79 H144.4 V82 L148.5 88 V112 Z';
+  'M122 113.5 V98 L131 92 L139 97 V88 L143 82 V79 H141 V77.6 H143 V75 H144.4 V77.6 H146.4 V79 H144.4 V82 L148.5 88 V113.5 Z';
 
 /** The drawing of an empty state: an icon rising over a ridge with a village church. */
 export function Illustration({ glyph }: { glyph: IconGlyph }): ReactNode {

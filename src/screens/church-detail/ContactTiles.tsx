@@ -76,7 +76,7 @@ const useStyles = createStyles(({ colors, isLargeText }) => ({
   tiles: {
     flexDirection: 'row',
     flexWrap: isLargeText ? 'wrap' : 'nowrap',
-    gap: SPACING.sm,
+    gap: SPACING.xs,
   },
   tile: {
     flexGrow: 1,

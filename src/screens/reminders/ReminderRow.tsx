@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useChurchEntry } from '../../catalogue/catalogueStore';
-import { getName } from '../../catalogue/names';
+import { getName, getTownName } from '../../catalogue/names';
 import {
   Badge,
   IconButton,
@@ -37,7 +37,10 @@ export function ReminderRow({
   const navigation = useNavigation();
   const { churchId } = reminder;
   const entry = useChurchEntry(churchId);
-  const churchName = getName(entry?.church ?? reminder, text.language);
+  const churchName = joinDetails([
+    getName(entry?.church ?? reminder, text.language),
+    entry && getTownName(entry.church, text.language),
+  ]);
   const weekday = text.formatWeekday(getCalendarDay(reminder.date).weekday);
   const state = nextSlot?.state ?? 'unlisted';
 
