@@ -1,11 +1,10 @@
 import { Module } from '@nestjs/common';
-import { PlacesModule } from '../places/places.module.js';
 import { SeedModule } from '../seed/seed.module.js';
 import { OsmImportRepository } from './osm-import.repository.js';
 import { OsmImportService } from './osm-import.service.js';
 
 @Module({
-  imports: [PlacesModule, SeedModule],
+  imports: [SeedModule],
   providers: [OsmImportService, OsmImportRepository],
 })
 export class ChurchImportModule {}

@@ -1,4 +1,5 @@
 import { runWithContext } from '../cli/run-with-context.js';
+import { readSettlements } from '../places/settlements.js';
 import { ChurchImportModule } from './church-import.module.js';
 import { readOsmChurches } from './osm-churches.js';
 import { type ImportOptions, OsmImportService } from './osm-import.service.js';
@@ -9,8 +10,11 @@ export async function importOsmFile(
   options: ImportOptions,
 ): Promise<void> {
   const { churches, skippedCounts } = await readOsmChurches(filePath);
+  const settlements = await readSettlements(filePath);
   const report = await runWithContext(ChurchImportModule, context =>
-    context.get(OsmImportService).importChurches(churches, options),
+    context
+      .get(OsmImportService)
+      .importChurches(churches, settlements, options),
   );
   const counts: [label: string, count: number][] = [
     ['Already in the catalogue', report.duplicateCount],

@@ -1,9 +1,8 @@
-import { findNearestTown } from '@naqous/domain';
+import { findNearestTown, getBuiltInPlaces, type Place } from '@naqous/domain';
 import { Injectable } from '@nestjs/common';
 import { CatalogueWriter } from '../database/catalogue-writer.js';
 import type { Database } from '../database/database.service.js';
 import type { WriteTransaction } from '../database/write-transaction.js';
-import { PlacesService } from '../places/places.service.js';
 import {
   type ComparableChurch,
   DuplicateMatcher,
@@ -36,15 +35,20 @@ type LocatedChurch = OsmChurch & ComparableChurch & { townAr: string | null };
 export class OsmImportService {
   constructor(
     private readonly writer: CatalogueWriter,
-    private readonly places: PlacesService,
     private readonly sources: SourcesRepository,
     private readonly repository: OsmImportRepository,
   ) {}
 
+  /**
+   * `settlements` are the extract's own. With the built-in towns alone, a
+   * village's church would pass for its namesake in the next town.
+   */
   importChurches(
     churches: OsmChurch[],
+    settlements: Place[],
     { publish = false, dryRun = false }: ImportOptions = {},
   ): Promise<OsmImportReport> {
+    const places = [...getBuiltInPlaces(), ...settlements];
     return this.writer.write(null, async transaction => {
       const { db } = transaction;
       const loadedKeys = await this.sources.getLoadedKeys(db);
@@ -58,7 +62,7 @@ export class OsmImportService {
       );
       const newChurches = await this.removeDuplicates(
         db,
-        unseenChurches.map(church => this.addTown(church)),
+        unseenChurches.map(church => this.addTown(church, places)),
       );
       const draftIds = publish
         ? await this.repository.listUneditedDraftIds(
@@ -81,8 +85,8 @@ export class OsmImportService {
     });
   }
 
-  private addTown(church: OsmChurch): LocatedChurch {
-    const town = findNearestTown(this.places.getPlaces(), church);
+  private addTown(church: OsmChurch, places: Place[]): LocatedChurch {
+    const town = findNearestTown(places, church);
     return {
       ...church,
       positionAccuracy: 'exact',

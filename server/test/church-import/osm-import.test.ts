@@ -31,7 +31,7 @@ function importNodes(
 ): Promise<OsmImportReport> {
   return getServer()
     .app.get(OsmImportService)
-    .importChurches(listChurches({ nodes }).churches, options);
+    .importChurches(listChurches({ nodes }).churches, [], options);
 }
 
 function listImportedRows() {
