@@ -1,5 +1,5 @@
 import { addDays, listDates } from '@naqous/domain';
-import type { Church } from '../api/types';
+import type { Church, Exception } from '../api/types';
 import type { ChurchEntry } from '../catalogue/catalogue';
 import { createOccurrenceFinder } from '../schedule/findNextOccurrence';
 import { toSchedule, type Occurrence } from '../schedule/occurrence';
@@ -41,6 +41,10 @@ export function createServiceFinder(
     );
   }
 
+  function isMovedIntoTimeOfDay({ newStartTime }: Exception): boolean {
+    return newStartTime !== null && getTimeOfDay(newStartTime) === timeOfDay;
+  }
+
   const eveningDate = timeOfDay === 'evening' ? date : null;
   const findOccurrence = createOccurrenceFinder(now, {
     dates: date ? listDates(date, addDays(date, eveningDate ? 1 : 0)) : null,
@@ -55,8 +59,7 @@ export function createServiceFinder(
     mayHaveService: ({ rules, events, exceptions }) =>
       rules.some(isCandidate) ||
       events.some(isCandidate) ||
-      // An exception can move a service into the time of day.
-      exceptions.length > 0,
+      exceptions.some(isMovedIntoTimeOfDay),
     findService: ({ church, denomination }) =>
       findOccurrence(toSchedule(church, denomination)),
   };

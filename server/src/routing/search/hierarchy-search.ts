@@ -72,9 +72,22 @@ export class HierarchySearch implements OneToManySearch {
     if (start < end && !isFinal[shortcutHeads[start]]) {
       this.searchDownward(shortcutHeads[start]);
     }
+    // The hottest loop compares durations alone, and stores the fastest once.
+    const { durationsS } = costs;
+    const shortcutDurationsS = downwardCosts.durationsS;
+    let fastest = -1;
+    let fastestDurationS = durationsS[rank];
     for (let shortcut = start; shortcut < end; shortcut++) {
-      const head = shortcutHeads[shortcut];
-      improveCostWithSum(costs, rank, costs, head, downwardCosts, shortcut);
+      const durationS =
+        durationsS[shortcutHeads[shortcut]] + shortcutDurationsS[shortcut];
+      if (durationS < fastestDurationS) {
+        fastest = shortcut;
+        fastestDurationS = durationS;
+      }
+    }
+    if (fastest >= 0) {
+      const head = shortcutHeads[fastest];
+      improveCostWithSum(costs, rank, costs, head, downwardCosts, fastest);
     }
     isFinal[rank] = 1;
     this.touchedRanks.push(rank);
